@@ -1,0 +1,5 @@
+import { View } from 'react-native';
+
+const CalendarScreen = () => <View />;
+
+export default CalendarScreen;

@@ -1,0 +1,5 @@
+import { View } from 'react-native';
+
+const DispatchScreen = () => <View />;
+
+export default DispatchScreen;
