@@ -1,0 +1,49 @@
+import { leastBy } from './leastBy.js';
+import { passesNear } from './line.js';
+import { SECOND } from '../../rules/durations.js';
+
+const ON_ROUTE_METRES = 150;
+/** What a fix may be wrong by, along the route. */
+export const NOISE_METRES = 100;
+const WINDING = 1.5;
+const TOWN_METRES_A_SECOND = 14;
+const TOP_METRES_A_SECOND = 35;
+// What a metre of unexplained driving costs, against a metre between the fix and the line.
+const DETOUR_WEIGHT = 0.3;
+
+const distance = (a, b) => Math.hypot(a.x - b.x, a.y - b.y);
+
+const isDirect = (driven, straight) => Math.abs(driven) <= WINDING * straight + NOISE_METRES;
+
+/**
+ * Every place on the route where this fix could be. Each carries on the trail of the last fix's
+ * nearest place, if it can: `fixes` counts the trail, and `lowest` is its rearmost point.
+ */
+export const findTrails = (line, progress, point) => {
+  const straight = progress ? distance(point, progress.point) : 0;
+  return passesNear(line, point, ON_ROUTE_METRES).map(({ metres, gap }) => {
+    const before = leastBy(progress?.trails ?? [], (trail) => Math.abs(metres - trail.metres));
+    return before && isDirect(metres - before.metres, straight)
+      ? { metres, gap, fixes: before.fixes + 1, lowest: Math.min(before.lowest, metres) }
+      : { metres, gap, fixes: 1, lowest: metres };
+  });
+};
+
+/** The trail that the bus most likely drove on to from its last known place, if any. */
+export const findNextStep = (progress, trails, point, recordedAt) => {
+  const straight = distance(point, progress.anchor);
+  const seconds = (recordedAt - progress.anchor.at) / SECOND;
+  const isWithin = (driven, speed) => driven <= speed * seconds + NOISE_METRES;
+  const wasFollowed = progress.anchor.at === progress.recordedAt;
+  const reachable = trails.filter(({ metres }) => {
+    const driven = metres - progress.metres;
+    if (driven < -NOISE_METRES) return false;
+    if (isDirect(driven, straight)) return isWithin(driven, TOP_METRES_A_SECOND);
+    // Much further by the route than by air: it went round while unseen, or it only crosses here.
+    return wasFollowed && isWithin(driven, TOWN_METRES_A_SECOND);
+  });
+  return leastBy(
+    reachable,
+    ({ metres, gap }) => gap + DETOUR_WEIGHT * Math.abs(metres - progress.metres - straight)
+  );
+};
