@@ -1,0 +1,51 @@
+import PropTypes from 'prop-types';
+import { StyleSheet, View } from 'react-native';
+
+import AppText from './AppText.js';
+import Icon from './Icon.js';
+import { useRideStatus } from './useRideStatus.js';
+import { colors, layout, radius, space } from '../../styles/theme.js';
+
+/** The answer to "where is my child?", then whatever is not as planned. */
+const RideStatus = ({ ride, variant = 'status' }) => {
+  const { headline, detail, warnings, tone, zoneNote } = useRideStatus(ride);
+  return (
+    <View style={styles.status}>
+      <AppText variant={variant} tone={tone === 'danger' ? 'danger' : 'text'}>
+        {headline}
+      </AppText>
+      <AppText variant={variant === 'status' ? 'body' : 'small'} tone="muted">
+        {detail}
+      </AppText>
+      {zoneNote && (
+        <AppText variant="caption" tone="muted">
+          {zoneNote}
+        </AppText>
+      )}
+      {warnings.map((warning) => (
+        <View key={warning} style={styles.warning}>
+          <Icon name="alert-circle" size={20} color={colors.warning} />
+          <AppText variant="label" tone="warning" style={layout.fill}>
+            {warning}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+};
+
+RideStatus.propTypes = { ride: PropTypes.object.isRequired, variant: AppText.propTypes.variant };
+
+const styles = StyleSheet.create({
+  status: { gap: space.xxs },
+  warning: {
+    flexDirection: 'row',
+    gap: space.sm,
+    marginTop: space.xs,
+    padding: space.sm,
+    borderRadius: radius.sm,
+    backgroundColor: colors.warningTint,
+  },
+});
+
+export default RideStatus;

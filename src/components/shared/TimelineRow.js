@@ -1,0 +1,66 @@
+import PropTypes from 'prop-types';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import AppText from './AppText.js';
+import { colors, radius, space } from '../../styles/theme.js';
+
+/** One thing that happened, behind a coloured bar. A withdrawn one is struck through and says so. */
+const TimelineRow = ({ color, title, detail, time, struck, children }) => {
+  const { t } = useTranslation();
+  const strike = struck && styles.struck;
+  return (
+    <View style={styles.row}>
+      <View style={[styles.bar, { backgroundColor: struck ? colors.hairline : color }]} />
+      <View style={styles.words}>
+        <View style={styles.top}>
+          <AppText variant="label" style={[styles.title, strike]}>
+            {title}
+          </AppText>
+          {time && (
+            <AppText variant="caption" tone="muted" style={styles.title}>
+              {time}
+            </AppText>
+          )}
+        </View>
+        {detail && (
+          <AppText variant="small" tone="muted" style={strike}>
+            {detail}
+          </AppText>
+        )}
+        {struck && (
+          <AppText variant="caption" tone="warning">
+            {t('common.withdrawn')}
+          </AppText>
+        )}
+        {children}
+      </View>
+    </View>
+  );
+};
+
+TimelineRow.propTypes = {
+  color: PropTypes.string.isRequired,
+  title: PropTypes.string.isRequired,
+  detail: PropTypes.string,
+  time: PropTypes.string,
+  struck: PropTypes.bool,
+  children: PropTypes.node,
+};
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: space.md },
+  bar: { width: 5, borderRadius: radius.sm },
+  words: { flex: 1, gap: space.xxs },
+  top: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
+  title: { flexShrink: 1 },
+  struck: { textDecorationLine: 'line-through', color: colors.muted },
+});
+
+export default TimelineRow;
