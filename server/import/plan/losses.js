@@ -1,0 +1,42 @@
+import { count } from '../names.js';
+
+const SHARE_WITHOUT_ASKING = 0.1;
+// On a small roster one family's everyday change is already over a tenth.
+const FEW_FAMILIES = 5;
+
+/** The ids of children who had rides to come and are not in the sheet. */
+export const droppedRiders = ({ sheet, tally }) =>
+  [...tally.directionsOfRider.keys()].filter((id) => !sheet.children.has(id));
+
+/** `{child, parentId}` for each guardian that a child of the sheet no longer has. */
+export const endedGuardianships = ({ lists }) =>
+  lists.children.flatMap(({ item, before }) =>
+    (before?.parentIds ?? [])
+      .filter((parentId) => !item.parentIds.includes(parentId))
+      .map((parentId) => ({ child: item, parentId }))
+  );
+
+/** Says why the sheets look cut short or filtered, or gives null. */
+export const describeHeavyLoss = (plan) => {
+  const { sheet, stored, tally } = plan;
+  const riders = tally.directionsOfRider.size;
+  const dropped = droppedRiders(plan).length;
+  if (dropped > riders * SHARE_WITHOUT_ASKING) {
+    return `This removes ${dropped} of ${count(riders, 'rider')}, which is over a tenth.`;
+  }
+
+  const isMany = (some, all) => some > Math.max(all * SHARE_WITHOUT_ASKING, FEW_FAMILIES);
+  const seated = new Set(sheet.seats.map(({ route, childId }) => `${route.direction} ${childId}`));
+  const stranded = [...tally.directionsOfRider].filter(([id, directions]) =>
+    [...directions].some((direction) => !seated.has(`${direction} ${id}`))
+  ).length;
+  if (isMany(stranded, riders)) {
+    return `This takes every morning or every afternoon ride from ${stranded} of ${riders} riders, which is over a tenth.`;
+  }
+
+  const bereft = new Set(endedGuardianships(plan).map(({ child }) => child)).size;
+  const known = stored.children.filter(({ id }) => sheet.children.has(id)).length;
+  return isMany(bereft, known)
+    ? `This takes a guardian from ${bereft} of ${known} children, which is over a tenth.`
+    : null;
+};

@@ -1,0 +1,115 @@
+import { changesIn, differences } from './differences.js';
+import { tripId, wasImported } from './ids.js';
+import { byId, groupBy } from '../collections.js';
+import { weekdayOf } from '../term.js';
+
+const slotOf = (trip, ride) => `${trip.direction} ${ride.childId}`;
+
+/** A child has one slot a direction: maps each slot to its `{trip, ride}`. */
+const slotsOf = (trips) =>
+  new Map(trips.flatMap((trip) => trip.rides.map((ride) => [slotOf(trip, ride), { trip, ride }])));
+
+const tripsFor = (date, patterns) =>
+  patterns.map(({ ridesOn, ...pattern }) => ({
+    id: tripId(pattern.routeId, date),
+    date,
+    ...pattern,
+    rides: ridesOn.get(weekdayOf(date)) ?? [],
+  }));
+
+/** A child cannot move to or from a bus that has left, so such a move waits for the next day. */
+const holdBackMoves = (trips, { departed, open, unreachable }) => {
+  const [gone, stuck] = [slotsOf(departed), slotsOf(unreachable)];
+  return trips.map((trip) => {
+    const staying = (open.get(trip.id)?.rides ?? []).filter(
+      (ride) =>
+        stuck.has(slotOf(trip, ride)) && trip.stopTimes.some(({ stopId }) => stopId === ride.stopId)
+    );
+    const rides = trip.rides.filter((ride) => !gone.has(slotOf(trip, ride)));
+    return { ...trip, rides: [...rides, ...staying] };
+  });
+};
+
+/**
+ * Splits a day's changes into steps that can be sent apart. Trips between which a child moves
+ * share a step, so that the ride and its decision move too and no failure leaves the child off both.
+ */
+const intoSteps = (changes, moves) => {
+  const leaders = new Map();
+  const leaderOf = (id) => (leaders.has(id) ? leaderOf(leaders.get(id)) : id);
+  for (const move of moves) {
+    const [one, other] = move.map(leaderOf);
+    if (one !== other) leaders.set(one, other);
+  }
+  const morningFirst = changes.toSorted((one, other) =>
+    other.direction.localeCompare(one.direction)
+  );
+  return [...groupBy(morningFirst, ({ id }) => leaderOf(id)).values()];
+};
+
+const compareRides = (before, after, tally) => {
+  const moves = [];
+  for (const [slot, now] of after) {
+    const was = before.get(slot);
+    const aspects = was ? differences('rides', was, now) : [];
+    if (!was) tally.ride(now.ride.childId, 'added');
+    if (aspects.length > 0) tally.ride(now.ride.childId, 'changed', aspects);
+    if (was && was.trip.id !== now.trip.id) moves.push([was.trip.id, now.trip.id]);
+  }
+  for (const [slot, { ride }] of before) if (!after.has(slot)) tally.ride(ride.childId, 'removed');
+  return moves;
+};
+
+/**
+ * What one date needs, as steps: lists of `{id, direction, trip, riderIds}`, where a removal has no
+ * `trip` and `riderIds` are the children who rode it so far. Only scheduled trips of an earlier
+ * import are changed.
+ */
+export const planDay = (date, patterns, storedTrips, tally) => {
+  const open = byId(storedTrips.filter((trip) => wasImported(trip) && trip.state === 'scheduled'));
+  const closed = storedTrips.filter(({ id }) => !open.has(id));
+  const closedOfRoute = groupBy(closed, ({ routeId }) => routeId);
+
+  const [unreachable, reachable] = [[], []];
+  for (const trip of tripsFor(date, patterns)) {
+    const standIn = closedOfRoute
+      .get(trip.routeId)
+      ?.find(({ id, direction }) => id === trip.id || direction === trip.direction);
+    if (!standIn || open.has(trip.id)) reachable.push(trip);
+    else {
+      tally.leftAlone[wasImported(standIn) ? 'started' : 'foreign'] += 1;
+      if (standIn.state !== 'cancelled') unreachable.push(trip);
+    }
+  }
+  const departed = closed.filter(({ state }) => state === 'active' || state === 'completed');
+  const wanted =
+    closed.length > 0 ? holdBackMoves(reachable, { departed, open, unreachable }) : reachable;
+
+  const wantedIds = new Set(wanted.map(({ id }) => id));
+  const removed = [...open.values()].filter(({ id }) => !wantedIds.has(id));
+  const changed = changesIn('trips', [...open.values()], wanted);
+  for (const trip of open.values()) tally.riding(trip);
+  for (const { routeId } of removed) tally.trip(routeId, 'removed');
+  for (const { item, before, aspects } of changed) {
+    tally.trip(item.routeId, before ? 'changed' : 'added', aspects);
+  }
+
+  const moves = compareRides(
+    slotsOf([...removed, ...changed.flatMap(({ before }) => before ?? [])]),
+    slotsOf(changed.map(({ item }) => item)),
+    tally
+  );
+  const change = (trip, before) => ({
+    id: (trip ?? before).id,
+    direction: (trip ?? before).direction,
+    trip,
+    riderIds: before?.rides.map(({ childId }) => childId) ?? [],
+  });
+  return intoSteps(
+    [
+      ...changed.map(({ item, before }) => change(item, before)),
+      ...removed.map((before) => change(null, before)),
+    ],
+    moves
+  );
+};

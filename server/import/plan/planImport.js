@@ -1,0 +1,53 @@
+import { Tally } from './Tally.js';
+import { changesIn } from './differences.js';
+import { digest } from './ids.js';
+import { planDay } from './planDay.js';
+import { planFamilies } from './planFamilies.js';
+import { planRoutes } from './planRoutes.js';
+import { RIDE_RANGE_MAX_DAYS } from '../../../rules/limits.js';
+import { groupBy, pack } from '../collections.js';
+
+const RIDES_A_READ = 10_000;
+
+// The same for a second run of an interrupted import, so that nobody is told twice.
+const nameChange = (patterns, term) =>
+  digest(
+    JSON.stringify([[...term.schoolDays], patterns], (_, value) =>
+      value instanceof Map ? [...value] : value
+    )
+  );
+
+/** Compares the sheets with what the server holds. Changes nothing. */
+export const planImport = async ({ sheet, term, today }, { api, findings, progress }) => {
+  const stored = await api.readRoster();
+  const { parents, children, handedOver } = planFamilies(sheet, stored);
+  findings.throwErrors();
+  const { routes, staff, patterns } = planRoutes(sheet, stored);
+
+  const tally = new Tally();
+  const steps = [];
+  const ridesADay = Math.max(
+    sheet.seats.length,
+    stored.children.length * 2,
+    RIDES_A_READ / RIDE_RANGE_MAX_DAYS + 1
+  );
+  const spans = pack(term.dates, RIDES_A_READ, () => ridesADay);
+  const advance = progress('Comparing', spans.length);
+  for (const dates of spans) {
+    const tripsOn = groupBy(await api.readTrips(dates[0], dates.at(-1)), ({ date }) => date);
+    for (const date of dates) {
+      const running = term.schoolDays.has(date) ? patterns : [];
+      if (date < today && tripsOn.has(date)) tally.leftAlone.pastDays += 1;
+      else steps.push(...planDay(date, running, tripsOn.get(date) ?? [], tally));
+    }
+    advance();
+  }
+
+  const lists = Object.fromEntries(
+    Object.entries({ parents, children, staff, routes }).map(([list, wanted]) => [
+      list,
+      changesIn(list, stored[list], wanted),
+    ])
+  );
+  return { sheet, stored, lists, handedOver, steps, tally, changeId: nameChange(patterns, term) };
+};

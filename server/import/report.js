@@ -1,0 +1,78 @@
+import { byId } from './collections.js';
+import { count } from './names.js';
+import { droppedRiders, endedGuardianships } from './plan/losses.js';
+
+const OUTCOMES = ['added', 'changed', 'removed'];
+
+const childLabel = ({ id, firstName }) => `${firstName} (${id})`;
+const parentLabel = ({ displayName, phone }) => `${displayName} (${phone})`;
+const inBrackets = (aspects) => (aspects.length > 0 ? ` (${aspects.join(', ')})` : '');
+
+const listSection = (title, changes, label, removals = []) => {
+  const added = changes.filter(({ before }) => !before);
+  const changed = changes.filter(({ before }) => before);
+  return {
+    title,
+    totals: [added.length, changed.length, removals.length],
+    lines: [
+      ...removals.map((text) => `- ${text}`),
+      ...changed.map(({ item, aspects }) => `~ ${label(item)}: ${aspects.join(', ')} changed`),
+      ...added.map(({ item }) => `+ ${label(item)}`),
+    ],
+  };
+};
+
+const tallySection = (title, counts, label) => ({
+  title,
+  totals: OUTCOMES.map((outcome) =>
+    [...counts.values()].reduce((total, entry) => total + entry[outcome], 0)
+  ),
+  lines: [...counts].map(([id, entry]) => {
+    const parts = OUTCOMES.filter((outcome) => entry[outcome] > 0).map(
+      (outcome) =>
+        `${entry[outcome]} ${outcome}${outcome === 'changed' ? inBrackets([...entry.aspects]) : ''}`
+    );
+    return `  ${label(id)}: ${parts.join(', ')}`;
+  }),
+});
+
+const sectionsOf = (plan) => {
+  const { lists, stored, tally } = plan;
+  const parents = byId(stored.parents);
+  const children = byId([...stored.children, ...lists.children.map(({ item }) => item)]);
+  const labelChild = (id) => childLabel(children.get(id) ?? { id, firstName: 'Child' });
+  const unlinked = endedGuardianships(plan).map(
+    ({ child, parentId }) =>
+      `${parentLabel(parents.get(parentId))} no longer sees ${childLabel(child)}`
+  );
+  return [
+    listSection('Routes', lists.routes, ({ name }) => name),
+    listSection('Staff', lists.staff, ({ firstName, role }) => `${firstName} (${role})`),
+    listSection('Guardians', lists.parents, parentLabel, unlinked),
+    listSection('Children', lists.children, childLabel, droppedRiders(plan).map(labelChild)),
+    tallySection('Trips', tally.tripsOfRoute, String),
+    tallySection('Rides', tally.ridesOfChild, labelChild),
+  ];
+};
+
+/** What a plan adds, changes and removes, with at most `limit` lines of detail a section. */
+export const describePlan = (plan, limit) =>
+  sectionsOf(plan)
+    .filter(({ lines }) => lines.length > 0)
+    .flatMap(({ title, totals, lines }) => [
+      `${title}: ${OUTCOMES.map((outcome, at) => count(totals[at], outcome, outcome)).join(', ')}`,
+      ...lines.slice(0, limit).map((line) => `  ${line}`),
+      ...(lines.length > limit ? [`    and ${count(lines.length - limit, 'more', 'more')}`] : []),
+    ]);
+
+/** What the import passes over, so that nobody takes it for done. */
+export const describeOmissions = ({ tally: { leftAlone } }, term, today) =>
+  [
+    leftAlone.started > 0 &&
+      `Left as they are: ${count(leftAlone.started, 'trip')} already started or cancelled.`,
+    leftAlone.foreign > 0 &&
+      `Left as they are: ${count(leftAlone.foreign, 'trip')} of these routes made through the API.`,
+    leftAlone.pastDays > 0 && `Left as they are: ${count(leftAlone.pastDays, 'day')} in the past.`,
+    term.to < today && `The whole term is in the past. Today is ${today}.`,
+    ...term.strayBreaks.map(({ first }) => `--except ${first} is outside the term.`),
+  ].filter(Boolean);

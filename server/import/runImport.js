@@ -1,0 +1,50 @@
+import { Findings } from './Findings.js';
+import { count } from './names.js';
+import { describeHeavyLoss } from './plan/losses.js';
+import { planImport } from './plan/planImport.js';
+import { progressOn } from './progress.js';
+import { describeOmissions, describePlan } from './report.js';
+import { rosterApi } from './rosterApi.js';
+import { sendPlan } from './sendPlan.js';
+import { readFolder } from './sheets/readFolder.js';
+import { readTerm } from './term.js';
+import { dateIn } from '../../rules/time.js';
+import { CommandError } from '../cli/CommandError.js';
+import { plainText } from '../cli/plainText.js';
+
+const DETAIL_LINES = 10;
+
+/**
+ * `schoolbus import`: makes the provider's roster for a term agree with the sheets in `dir`.
+ *
+ * @param {{from, to, except?, country?, dryRun?, allowRemovals?}} options as typed
+ */
+export const runImport = async (dir, options, { client, out }) => {
+  const print = (lines) => out.write(lines.map((line) => `${plainText(line)}\n`).join(''));
+  const term = readTerm(options);
+  const tools = { api: rosterApi(client), findings: new Findings(), progress: progressOn(out) };
+
+  const { name, timezone } = await tools.api.readSettings();
+  const today = dateIn(Date.now(), timezone);
+  const sheet = readFolder(dir, { country: options.country, timezone }, tools.findings);
+  const plan = await planImport({ sheet, term, today }, tools);
+
+  const heavyLoss = options.allowRemovals ? null : describeHeavyLoss(plan);
+  const changes = describePlan(plan, options.dryRun ? Infinity : DETAIL_LINES);
+  const notes = [...tools.findings.notes, ...describeOmissions(plan, term, today)];
+  print([
+    `${name}, ${term.from} to ${term.to}: ${count(term.schoolDays.size, 'school day')}.`,
+    ...changes,
+    ...notes.map((note) => `Note: ${note}`),
+  ]);
+
+  const warning = `${heavyLoss} If the sheets are complete, add --allow-removals.`;
+  if (changes.length === 0) print(['Nothing to change.']);
+  else if (options.dryRun)
+    print([...(heavyLoss ? [warning] : []), 'Dry run: nothing was changed.']);
+  else if (heavyLoss) throw new CommandError(`${warning} Nothing was changed.`);
+  else {
+    await sendPlan(plan, tools);
+    print(['Imported.']);
+  }
+};

@@ -1,0 +1,95 @@
+import polyline from '@mapbox/polyline';
+import { parsePhoneNumberFromString } from 'libphonenumber-js';
+
+import { textLength } from '../../../rules/limits.js';
+
+const SHOWN_MAX_LENGTH = 60;
+const SCIENTIFIC = /^[+-]?\d[.,]?\d*e\+\d+$|^[+-]?\d[.,]\d+e\d+$/i;
+const ZERO_DECIMALS = /[.,]0{1,2}$/;
+const RETYPE = 'Format the column as Text, type it again and save.';
+
+export class CellError extends Error {}
+
+/** Refuses a cell: the message is the cell's text, then `cause`. */
+export const refuse = (text, cause) => {
+  const shown = text.length > SHOWN_MAX_LENGTH ? `${text.slice(0, SHOWN_MAX_LENGTH)}…` : text;
+  throw new CellError(`"${shown}" ${cause}`);
+};
+
+/** A cell's text without what a spreadsheet hides: stray spaces, `="00417"` and `'00417`. */
+export const tidy = (raw) =>
+  raw
+    .normalize('NFC')
+    .replace(/[\p{Bidi_Control}\u200b\ufeff]/gu, '')
+    .replace(/\s+/g, ' ')
+    .trim()
+    .replace(/^="(.*)"$|^'(?=[\d+-])/, '$1');
+
+export const readText = (maxLength) => (text) => {
+  if (textLength(text) > maxLength) refuse(text, `is longer than ${maxLength} characters.`);
+  if (/\p{Cc}/u.test(text)) refuse(text, 'holds a control character. Type it again.');
+  if (/^#(N\/A|[A-Z/0]+[!?]|#+)$/.test(text)) refuse(text, "is a spreadsheet formula's error.");
+  if (/[ÃÂ][\u00a0-\u00bf‘‰“š]|â€|\p{L}\?|\?\p{L}/u.test(text)) {
+    refuse(text, 'has garbled letters. Type it again, and save the file as "CSV UTF-8".');
+  }
+  return text;
+};
+
+const refuseScientific = (text) => {
+  if (SCIENTIFIC.test(text)) {
+    refuse(
+      text,
+      `is in scientific notation: Excel took it for a number and lost digits. ${RETYPE}`
+    );
+  }
+};
+
+export const readId = (maxLength) => (text) => {
+  refuseScientific(text);
+  return readText(maxLength)(text);
+};
+
+export const readPhone = (country) => (text) => {
+  refuseScientific(text);
+  const phone = parsePhoneNumberFromString(text.replace(/^(\d+)[.,]0{1,2}$/, '$1'), {
+    defaultCountry: country,
+    extract: false,
+  });
+  if (!phone?.isPossible()) {
+    refuse(
+      text,
+      `is not one whole phone number of ${country}. For another country, start it with + or use --country.`
+    );
+  }
+  if (phone.ext) refuse(text, 'has an extension, which no text message can reach.');
+  if (/0{5}$/.test(phone.number) && !phone.isValid()) {
+    refuse(text, `looks like a phone number that Excel rounded. ${RETYPE}`);
+  }
+  return phone.number;
+};
+
+export const readChoice = (choices) => (text) =>
+  choices.find((choice) => choice === text.toLowerCase().replace(/[ _-]/g, '')) ??
+  refuse(text, `is not one of: ${choices.join(', ')}.`);
+
+export const readSequence = (text) => {
+  const digits = text.replace(ZERO_DECIMALS, '');
+  return /^\d{1,6}$/.test(digits) ? Number(digits) : refuse(text, 'is not a whole number.');
+};
+
+/** Decimal degrees, with a point or a comma. */
+export const readDegrees = (text) => {
+  const number = text.replace('−', '-').replace(',', '.').replace(/ ?°$/, '');
+  const degrees = /^[+-]?\d*\.?\d+(e[+-]?\d+)?$/i.test(number) ? Number(number) : NaN;
+  return Math.abs(degrees) <= 180
+    ? degrees
+    : refuse(text, 'is not decimal degrees between -180 and 180, such as -122.4306.');
+};
+
+export const readPolyline = (text) => {
+  const points = /^[?-~]+$/.test(text) ? polyline.decode(text) : [];
+  const onEarth = ([lat, lng]) => Math.abs(lat) <= 90 && Math.abs(lng) <= 180;
+  return points.length >= 2 && points.every(onEarth) && polyline.encode(points) === text
+    ? text
+    : refuse(text, 'is not a whole encoded polyline of precision 5. Correct it or leave it empty.');
+};
