@@ -11,7 +11,6 @@ export default {
     label: 'Messages',
     emptyTitle: 'No messages yet',
     empty: 'Write to dispatch at {{provider}}. You will see here when they have read it.',
-    you: 'You',
     older: 'Show earlier messages',
     olderFailed: "Earlier messages didn't load. Try again",
     newest: 'Go to the newest message',
@@ -54,7 +53,6 @@ export default {
     },
   },
   ride: {
-    name: '{{child}} · {{ride}} · {{day}}',
     unknown: 'About a ride',
     remove: 'Remove this ride from the message',
     pastCutoff: 'The cutoff has passed. A message does not change this ride.',

@@ -11,7 +11,6 @@ export default {
     label: 'Mensajes',
     emptyTitle: 'Aún no hay mensajes',
     empty: 'Escriba a la central de {{provider}}. Aquí verá cuándo leen su mensaje.',
-    you: 'Usted',
     older: 'Ver mensajes anteriores',
     olderFailed: 'No se cargaron los mensajes anteriores. Reintentar',
     newest: 'Ir al mensaje más reciente',
@@ -54,7 +53,6 @@ export default {
     },
   },
   ride: {
-    name: '{{child}} · {{ride}} · {{day}}',
     unknown: 'Sobre un viaje',
     remove: 'Quitar este viaje del mensaje',
     pastCutoff: 'Ya pasó la hora límite. Un mensaje no cambia este viaje.',

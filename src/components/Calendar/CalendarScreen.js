@@ -1,5 +1,45 @@
+import { useAtomValue } from 'jotai';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-const CalendarScreen = () => <View />;
+import ChildCalendar from './components/ChildCalendar.js';
+import SkipSheet from './components/SkipSheet.js';
+import { childrenAtom } from '../../state/atoms/rides.js';
+import { layout } from '../../styles/theme.js';
+import ChildBadge from '../shared/ChildBadge.js';
+import Chip from '../shared/Chip.js';
+import EmptyOnceLoaded from '../shared/EmptyOnceLoaded.js';
+import Screen from '../shared/Screen.js';
+
+/** One child's month of rides, to confirm or skip. */
+const CalendarScreen = () => {
+  const { t } = useTranslation();
+  const children = useAtomValue(childrenAtom);
+  const [childId, setChildId] = useState(null);
+  const [skippingId, setSkippingId] = useState(null);
+  const child = children.find(({ id }) => id === childId) ?? children[0];
+
+  const chips = children.map((each) => (
+    <Chip
+      key={each.id}
+      label={each.firstName}
+      leading={<ChildBadge child={each} size={24} />}
+      selected={each === child}
+      onPress={() => setChildId(each.id)}
+    />
+  ));
+
+  return (
+    <View style={layout.fill}>
+      <View aria-hidden={skippingId !== null} style={layout.fill}>
+        <Screen title={t('calendar.title')} chips={child && chips} scroll>
+          {child ? <ChildCalendar child={child} onSkip={setSkippingId} /> : <EmptyOnceLoaded icon="calendar-blank-outline" title={t('calendar.noRides')} message={t('calendar.noChildren')} />}
+        </Screen>
+      </View>
+      {skippingId && <SkipSheet rideId={skippingId} onClosed={() => setSkippingId(null)} />}
+    </View>
+  );
+};
 
 export default CalendarScreen;

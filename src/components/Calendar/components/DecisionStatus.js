@@ -1,0 +1,72 @@
+import PropTypes from 'prop-types';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import MarkIcon from './MarkIcon.js';
+import { undoDecision } from '../../../state/actions/decisions.js';
+import { sizes, space } from '../../../styles/theme.js';
+import AppText from '../../shared/AppText.js';
+import Button from '../../shared/Button.js';
+import { useAnnouncement } from '../../shared/useAnnouncement.js';
+import { expectationKey, markOf } from '../rideMarks.js';
+import { rideShape } from '../rideShape.js';
+
+const describe = (ride, mark, child, t) => {
+  const { decision, pendingChange } = ride;
+  if (mark === 'scheduled') return [t('calendar.expected')];
+  if (mark === 'cancelled') return [t('calendar.mark.cancelled')];
+  const reason = decision?.reason && t('calendar.reason', { reason: decision.reason });
+  if (mark !== 'pending') {
+    return [t(`calendar.mark.${mark}`), reason, !decision.mine && t('calendar.byOtherGuardian')];
+  }
+  const changesPlan = (pendingChange === 'skipped') !== (ride.childStatus === 'skipped');
+  return [
+    t(`calendar.pending.${pendingChange}`),
+    changesPlan && t(expectationKey(ride), { child: child.firstName }),
+    t('calendar.pending.waiting'),
+    reason,
+  ];
+};
+
+/** What has been decided for a ride, and Undo while that can still change. */
+const DecisionStatus = ({ ride, child, isOpen }) => {
+  const { t } = useTranslation();
+  // A failed change has its own banner; this line says what stands.
+  const mark = markOf({ ...ride, failedChange: null });
+  const [headline, ...details] = describe(ride, mark, child, t).filter(Boolean);
+  useAnnouncement(headline);
+  if (mark === 'scheduled' && !isOpen) return null;
+
+  return (
+    <View style={styles.status}>
+      <View style={styles.summary}>
+        <MarkIcon mark={mark} size={sizes.icon} />
+        <View style={styles.lines}>
+          <AppText variant="heading">{headline}</AppText>
+          {details.map((detail) => (
+            <AppText key={detail} variant="small" tone="muted">
+              {detail}
+            </AppText>
+          ))}
+        </View>
+      </View>
+      {isOpen && ride.decision && (
+        <Button kind="text" label={t('calendar.undo')} onPress={() => undoDecision(ride.id)} />
+      )}
+    </View>
+  );
+};
+
+DecisionStatus.propTypes = {
+  ride: rideShape.isRequired,
+  child: PropTypes.shape({ firstName: PropTypes.string }).isRequired,
+  isOpen: PropTypes.bool.isRequired,
+};
+
+const styles = StyleSheet.create({
+  status: { minHeight: sizes.target, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', alignContent: 'center' },
+  summary: { flexGrow: 1, flexBasis: 180, flexDirection: 'row', gap: space.sm },
+  lines: { flex: 1 },
+});
+
+export default DecisionStatus;

@@ -1,0 +1,82 @@
+import PropTypes from 'prop-types';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import CutoffNote from './CutoffNote.js';
+import ReasonInput from './ReasonInput';
+import { isDecisionOpen } from '../../../../rules/cutoff.js';
+import { REASON_MAX_LENGTH, textLength } from '../../../../rules/limits.js';
+import { decideRide } from '../../../state/actions/decisions.js';
+import { useNow } from '../../../state/clock.js';
+import { colors, radius, sizes, space, type } from '../../../styles/theme.js';
+import AppText from '../../shared/AppText.js';
+import Button from '../../shared/Button.js';
+import ButtonRow from '../../shared/ButtonRow.js';
+import LengthCounter from '../../shared/LengthCounter.js';
+import { rideShape } from '../rideShape.js';
+
+const RULES = { validate: (reason) => textLength(reason) <= REASON_MAX_LENGTH };
+
+const SkipForm = ({ ride, form, onDone, style }) => {
+  const { t } = useTranslation();
+  const isOpen = isDecisionOpen(ride, useNow());
+  const { field, fieldState } = useController({ control: form.control, name: 'reason', rules: RULES });
+
+  const skip = form.handleSubmit(({ reason }) => {
+    decideRide(ride.id, 'skipped', reason.trim() || undefined);
+    onDone();
+  });
+
+  return (
+    <View style={[styles.form, style]}>
+      <AppText variant="label">{t('calendar.sheet.reason')}</AppText>
+      <ReasonInput
+        multiline
+        aria-label={t('calendar.sheet.reason')}
+        aria-invalid={fieldState.invalid}
+        value={field.value}
+        onChangeText={field.onChange}
+        style={[styles.input, fieldState.invalid && styles.tooLong]}
+      />
+      <LengthCounter length={textLength(field.value)} max={REASON_MAX_LENGTH} />
+      {!isOpen && <CutoffNote rideId={ride.id} />}
+      <ButtonRow>
+        <Button kind="secondary" label={t('common.cancel')} onPress={onDone} style={styles.button} />
+        <Button
+          kind="dark"
+          label={t('calendar.sheet.submit')}
+          disabled={!isOpen || fieldState.invalid}
+          onPress={skip}
+          style={styles.button}
+        />
+      </ButtonRow>
+    </View>
+  );
+};
+
+SkipForm.propTypes = {
+  ride: rideShape.isRequired,
+  form: PropTypes.object.isRequired,
+  onDone: PropTypes.func.isRequired,
+  style: PropTypes.any,
+};
+
+const styles = StyleSheet.create({
+  form: { gap: space.sm, padding: space.lg },
+  input: {
+    ...type.body,
+    minHeight: 2 * sizes.target,
+    maxHeight: 3 * sizes.target,
+    padding: space.md,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: radius.md,
+    color: colors.text,
+    textAlignVertical: 'top',
+  },
+  tooLong: { borderColor: colors.danger },
+  button: { flexGrow: 1, minWidth: '45%' },
+});
+
+export default SkipForm;
