@@ -11,6 +11,12 @@ export default {
   offline: 'Offline',
   lastHeard: 'Last updated {{time}}',
   reconnect: 'Reconnect',
+  length: {
+    left_one: '{{count}} character left',
+    left_other: '{{count}} characters left',
+    over_one: 'Too long by {{count}} character. Shorten it to go on.',
+    over_other: 'Too long by {{count}} characters. Shorten it to go on.',
+  },
   today: 'Today',
   tomorrow: 'Tomorrow',
   yesterday: 'Yesterday',

@@ -11,6 +11,12 @@ export default {
   offline: 'Sin conexión',
   lastHeard: 'Actualizado: {{time}}',
   reconnect: 'Volver a conectar',
+  length: {
+    left_one: 'Queda {{count}} carácter',
+    left_other: 'Quedan {{count}} caracteres',
+    over_one: 'Sobra {{count}} carácter. Acorte el texto para continuar.',
+    over_other: 'Sobran {{count}} caracteres. Acorte el texto para continuar.',
+  },
   today: 'Hoy',
   tomorrow: 'Mañana',
   yesterday: 'Ayer',

@@ -34,7 +34,15 @@ const CalendarScreen = () => {
     <View style={layout.fill}>
       <View aria-hidden={skippingId !== null} style={layout.fill}>
         <Screen title={t('calendar.title')} chips={child && chips} scroll>
-          {child ? <ChildCalendar child={child} onSkip={setSkippingId} /> : <EmptyOnceLoaded icon="calendar-blank-outline" title={t('calendar.noRides')} message={t('calendar.noChildren')} />}
+          {child ? (
+            <ChildCalendar child={child} onSkip={setSkippingId} />
+          ) : (
+            <EmptyOnceLoaded
+              icon="calendar-blank-outline"
+              title={t('calendar.noRides')}
+              message={t('calendar.noChildren')}
+            />
+          )}
         </Screen>
       </View>
       {skippingId && <SkipSheet rideId={skippingId} onClosed={() => setSkippingId(null)} />}

@@ -22,7 +22,9 @@ const DispatchScreen = ({ route }) => {
     );
   }
   return (
-    <Screen title={title} chips={provider.callingEnabled && <CallDispatchButton kind="secondary" />}>
+    <Screen
+      title={title}
+      chips={provider.callingEnabled && <CallDispatchButton kind="secondary" />}>
       <Conversation rideId={route.params?.rideId} />
     </Screen>
   );

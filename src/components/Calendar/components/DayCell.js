@@ -28,7 +28,10 @@ const DayCell = ({ date, marking: { rides = [], isToday, isSelected = false } = 
       onPress={() => onPress(date)}
       style={[styles.cell, isSelected && styles.selected]}>
       <View style={[styles.number, isToday && styles.today]}>
-        <AppText variant="label" tone={isToday ? 'inverse' : 'text'} style={!rides.length && styles.free}>
+        <AppText
+          variant="label"
+          tone={isToday ? 'inverse' : 'text'}
+          style={!rides.length && styles.free}>
           {date.day}
         </AppText>
       </View>
@@ -65,7 +68,13 @@ const styles = StyleSheet.create({
   number: { minWidth: 24, alignItems: 'center', padding: space.xxs, borderRadius: radius.pill },
   today: { backgroundColor: colors.text },
   free: { fontWeight: '400' },
-  marks: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', minHeight: 14, columnGap: 1 },
+  marks: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    minHeight: 14,
+    columnGap: 1,
+  },
 });
 
 export default DayCell;

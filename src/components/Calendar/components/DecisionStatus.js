@@ -64,7 +64,13 @@ DecisionStatus.propTypes = {
 };
 
 const styles = StyleSheet.create({
-  status: { minHeight: sizes.target, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', alignContent: 'center' },
+  status: {
+    minHeight: sizes.target,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+  },
   summary: { flexGrow: 1, flexBasis: 180, flexDirection: 'row', gap: space.sm },
   lines: { flex: 1 },
 });

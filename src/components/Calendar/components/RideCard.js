@@ -63,7 +63,13 @@ const RideCard = ({ ride, child, onSkip }) => {
           style={styles.choice}
         />
       </ButtonRow>
-      {isOpen ? (<AppText variant="caption" tone="muted">{t('calendar.openUntil', { time: moment(ride.cutoffAt) })}</AppText>) : <CutoffNote rideId={ride.id} />}
+      {isOpen ? (
+        <AppText variant="caption" tone="muted">
+          {t('calendar.openUntil', { time: moment(ride.cutoffAt) })}
+        </AppText>
+      ) : (
+        <CutoffNote rideId={ride.id} />
+      )}
     </View>
   );
 };

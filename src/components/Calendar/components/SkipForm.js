@@ -1,7 +1,8 @@
+import { useBottomSheet } from '@gorhom/bottom-sheet';
 import PropTypes from 'prop-types';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import CutoffNote from './CutoffNote.js';
 import ReasonInput from './ReasonInput';
@@ -18,14 +19,23 @@ import { rideShape } from '../rideShape.js';
 
 const RULES = { validate: (reason) => textLength(reason) <= REASON_MAX_LENGTH };
 
-const SkipForm = ({ ride, form, onDone, style }) => {
+const SkipForm = ({ ride, form, style }) => {
   const { t } = useTranslation();
+  const sheet = useBottomSheet();
   const isOpen = isDecisionOpen(ride, useNow());
-  const { field, fieldState } = useController({ control: form.control, name: 'reason', rules: RULES });
+  const { field, fieldState } = useController({
+    control: form.control,
+    name: 'reason',
+    rules: RULES,
+  });
 
+  const close = () => {
+    Keyboard.dismiss();
+    sheet.forceClose();
+  };
   const skip = form.handleSubmit(({ reason }) => {
     decideRide(ride.id, 'skipped', reason.trim() || undefined);
-    onDone();
+    close();
   });
 
   return (
@@ -42,7 +52,7 @@ const SkipForm = ({ ride, form, onDone, style }) => {
       <LengthCounter length={textLength(field.value)} max={REASON_MAX_LENGTH} />
       {!isOpen && <CutoffNote rideId={ride.id} />}
       <ButtonRow>
-        <Button kind="secondary" label={t('common.cancel')} onPress={onDone} style={styles.button} />
+        <Button kind="secondary" label={t('common.cancel')} onPress={close} style={styles.button} />
         <Button
           kind="dark"
           label={t('calendar.sheet.submit')}
@@ -58,7 +68,6 @@ const SkipForm = ({ ride, form, onDone, style }) => {
 SkipForm.propTypes = {
   ride: rideShape.isRequired,
   form: PropTypes.object.isRequired,
-  onDone: PropTypes.func.isRequired,
   style: PropTypes.any,
 };
 

@@ -54,7 +54,9 @@ const SkipSheet = ({ rideId, onClosed }) => {
         keyboardBlurBehavior="restore"
         handleComponent={null}
         backgroundComponent={null}
-        backdropComponent={(props) => <Backdrop {...props} pressBehavior={isDirty ? 'none' : 'close'} />}
+        backdropComponent={(props) => (
+          <Backdrop {...props} pressBehavior={isDirty ? 'none' : 'close'} />
+        )}
         onClose={onClosed}>
         <BottomSheetScrollView keyboardShouldPersistTaps="handled" style={styles.sheet}>
           <View style={styles.header}>
@@ -65,7 +67,7 @@ const SkipSheet = ({ rideId, onClosed }) => {
               {t(`common.ride.${ride.direction}`)} · {day(ride.date)} · {clock(ride.scheduledAt)}
             </AppText>
           </View>
-          <SkipForm ride={ride} form={form} onDone={onClosed} style={{ paddingBottom: insets.bottom + space.lg }} />
+          <SkipForm ride={ride} form={form} style={{ paddingBottom: insets.bottom + space.lg }} />
         </BottomSheetScrollView>
       </BottomSheet>
     </View>

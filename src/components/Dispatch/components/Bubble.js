@@ -7,7 +7,8 @@ import { messageShape } from '../messageShape.js';
 
 /** A message's text, never parsed for links or markup. It turns gold only once it has arrived. */
 const Bubble = ({ message: { sender, status, body, rideId } }) => (
-  <View style={[styles.bubble, sender === 'parent' ? [styles.mine, styles[status]] : styles.theirs]}>
+  <View
+    style={[styles.bubble, sender === 'parent' ? [styles.mine, styles[status]] : styles.theirs]}>
     {rideId && <RideTag rideId={rideId} style={styles.ride} />}
     <AppText selectable>{body.trim()}</AppText>
   </View>

@@ -19,7 +19,11 @@ const UnsentActions = ({ message: { id, delivery, error } }) => {
       </AppText>
       <ButtonRow style={styles.buttons}>
         <DeleteButton onDelete={() => deleteMessage(id)} />
-        <Button kind="secondary" label={t('dispatch.unsent.edit')} onPress={() => editMessage(id)} />
+        <Button
+          kind="secondary"
+          label={t('dispatch.unsent.edit')}
+          onPress={() => editMessage(id)}
+        />
         {!isRideGone && (
           <Button
             kind="dark"
