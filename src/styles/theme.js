@@ -1,5 +1,6 @@
 import { DefaultTheme } from '@react-navigation/native';
 import Color from 'color';
+import { Platform } from 'react-native';
 import { MD3LightTheme } from 'react-native-paper';
 
 const black = (alpha) => Color('#000').alpha(alpha).string();
@@ -38,6 +39,39 @@ export const tones = {
 
 /** White text reads on each. None is red, which is kept for alarms. */
 export const childColors = ['#1273b5', '#6b4fa3', '#00794a', '#a3417f', '#8f5a26', '#0b7480'];
+
+export const mapColors = {
+  land: '#e9eaee',
+  wood: '#d2e6d3',
+  park: '#b4dfbb',
+  sand: '#f3ecd6',
+  school: '#f7ebcb',
+  water: '#a3c8f5',
+  road: '#ffffff',
+  roadEdge: '#d9dbe1',
+  highway: '#fde9b0',
+  highwayEdge: '#ecc873',
+  stopRing: '#6f6f76',
+  names: {
+    place: '#3d5566',
+    water: colors.info,
+    park: colors.success,
+    school: colors.warning,
+    street: colors.muted,
+  },
+};
+
+/** SVG text takes the system's font on a phone, but a serif in a browser. */
+export const mapFont = {
+  fontWeight: '500',
+  ...Platform.select({ web: { fontFamily: 'system-ui, Roboto, Arial, sans-serif' } }),
+};
+
+/** For a view that moves on every frame: a browser then slides it without painting it again. */
+export const movingLayer = {
+  position: 'absolute',
+  ...Platform.select({ web: { willChange: 'transform' } }),
+};
 
 export const space = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const radius = { sm: 8, md: 12, lg: 20, pill: 25 };

@@ -1,1 +1,25 @@
-export default {};
+export default {
+  title: '{{child}}’s bus',
+  untitled: 'Live map',
+  picture: 'Map of bus {{bus}}, its route and the stop at {{stop}}',
+  recentre: 'Recenter the map',
+  tripDetails: 'Trip details',
+  notStarted: 'Tracking starts when the route begins.',
+  completed: 'This route has ended.',
+  cancelled: 'This ride was cancelled.',
+  gone: 'This ride is no longer available.',
+  waiting: 'Waiting for the bus’s location.',
+  unavailable: 'Location unavailable.',
+  passed: 'The bus is beyond {{stop}}.',
+  underAMinute: 'under 1 min',
+  estimate: '{{time}} to {{stop}}',
+  approximate: 'approx. {{time}} to {{stop}}',
+  estimateMark: 'Estimate',
+  estimateSpoken: 'Estimate: the bus reaches {{stop}} in {{time}}.',
+  approximateSpoken: 'Rough estimate: the bus reaches {{stop}} in approx. {{time}}.',
+  updated: 'Updated {{age}} ago',
+  seconds: '{{seconds}} s',
+  delayed: 'Position delayed',
+  anotherBus:
+    'This map follows bus {{scheduledBus}}. {{child}} was scanned on bus {{bus}}, which is not shown.',
+};

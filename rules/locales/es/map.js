@@ -1,1 +1,25 @@
-export default {};
+export default {
+  title: 'Autobús de {{child}}',
+  untitled: 'Mapa en vivo',
+  picture: 'Mapa del autobús {{bus}}, su ruta y la parada de {{stop}}',
+  recentre: 'Volver a centrar el mapa',
+  tripDetails: 'Detalles del viaje',
+  notStarted: 'El seguimiento empieza cuando comienza la ruta.',
+  completed: 'Esta ruta terminó.',
+  cancelled: 'Este viaje se canceló.',
+  gone: 'Este viaje ya no está disponible.',
+  waiting: 'Esperando la ubicación del autobús.',
+  unavailable: 'Ubicación no disponible.',
+  passed: 'El autobús está más allá de {{stop}}.',
+  underAMinute: 'menos de 1 min',
+  estimate: '{{time}} hasta {{stop}}',
+  approximate: 'aprox. {{time}} hasta {{stop}}',
+  estimateMark: 'Estimación',
+  estimateSpoken: 'Estimación: el autobús llega a {{stop}} en {{time}}.',
+  approximateSpoken: 'Estimación aproximada: el autobús llega a {{stop}} en aprox. {{time}}.',
+  updated: 'Actualizado hace {{age}}',
+  seconds: '{{seconds}} s',
+  delayed: 'Posición retrasada',
+  anotherBus:
+    'Este mapa sigue al autobús {{scheduledBus}}. Se registró a {{child}} en el autobús {{bus}}, que no se muestra.',
+};
