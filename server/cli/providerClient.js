@@ -94,6 +94,7 @@ export const createProviderClient = ({ url, key }) => {
   };
 
   return {
+    address,
     get: (path, options) => call('GET', path, undefined, options),
     post: (path, body, options) => call('POST', path, body, options),
     patch: (path, body, options) => call('PATCH', path, body, options),

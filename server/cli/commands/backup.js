@@ -1,0 +1,7 @@
+import { loadDatabaseUrl } from '../../config.js';
+import { backUp } from '../../db/backup.js';
+
+export default async (file) => {
+  await backUp(loadDatabaseUrl(process.env), file);
+  console.log(`Saved ${file}. To restore it, stop the server and put it in the database's place.`);
+};

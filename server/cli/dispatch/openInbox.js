@@ -1,0 +1,67 @@
+import { SECOND } from '../../../rules/durations.js';
+import { keepTrying } from '../keepTrying.js';
+
+const WAIT_SECONDS = 20;
+// A link that died in silence shows only as a reply that does not come.
+const POLL_TIMEOUT_MS = (WAIT_SECONDS + 10) * SECOND;
+
+const identify = ({ kind, seq, data }) =>
+  JSON.stringify(
+    {
+      message: [data.parentId, data.id],
+      exception: [data.type, data.tripId, data.childId, data.at],
+    }[kind] ?? [seq, data.updatedAt]
+  );
+
+/**
+ * Reads the provider's inbox. `waiting()` gives what is unanswered now; `follow()` then gives
+ * each later item once, through outages, until `signal` aborts or the key is refused.
+ */
+export const openInbox = (client, signal) => {
+  const seen = new Set();
+  let cursor = Infinity;
+
+  const unseen = (items) =>
+    items.filter((item) => !seen.has(identify(item)) && seen.add(identify(item)));
+
+  const waiting = async () => {
+    const { seq, conversations, exceptions } = await client.get('/provider/conversations', {
+      signal,
+      timeout: POLL_TIMEOUT_MS,
+    });
+    // The server is behind us only after a restore from backup.
+    cursor = Math.min(cursor, seq);
+    const messages = conversations.flatMap((conversation) => conversation.messages);
+    return unseen([...messages.map((data) => ({ kind: 'message', data })), ...exceptions]);
+  };
+
+  const next = async () => {
+    const { items, seq } = await client.get('/provider/inbox', {
+      query: { after: cursor, wait: WAIT_SECONDS },
+      signal,
+      timeout: POLL_TIMEOUT_MS,
+    });
+    cursor = seq;
+    return unseen(items);
+  };
+
+  const follow = async ({ onItems, onLost, onBack }) => {
+    try {
+      for (;;) {
+        try {
+          onItems(await next());
+        } catch (error) {
+          if (!error.temporary) throw error;
+          onLost?.(error);
+          const missed = await keepTrying(waiting, { signal });
+          onBack?.();
+          onItems(missed);
+        }
+      }
+    } catch (error) {
+      if (!signal.aborted) throw error;
+    }
+  };
+
+  return { waiting, follow };
+};

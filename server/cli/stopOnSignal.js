@@ -1,0 +1,22 @@
+import { SECOND } from '../../rules/durations.js';
+
+const DRAIN_LIMIT_MS = 20 * SECOND;
+
+/**
+ * Runs `stop` on SIGTERM or Ctrl-C, then exits. A repeated signal does not cut the drain short,
+ * because npm passes on the one that the terminal has already delivered.
+ */
+export const stopOnSignal = (stop) => {
+  let stopping = false;
+  const drain = async () => {
+    if (stopping) return;
+    stopping = true;
+    setTimeout(() => {
+      console.error('Gave up waiting for open requests.');
+      process.exit(1);
+    }, DRAIN_LIMIT_MS);
+    await stop();
+    process.exit(0);
+  };
+  for (const signal of ['SIGTERM', 'SIGINT', 'SIGHUP']) process.on(signal, drain);
+};

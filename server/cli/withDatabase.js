@@ -1,0 +1,19 @@
+import { existsSync } from 'node:fs';
+
+import { CommandError } from './CommandError.js';
+import { loadDatabaseUrl } from '../config.js';
+import { openDatabase } from '../db/openDatabase.js';
+
+/** Opens DATABASE_URL for one piece of work. Only with `create` may it be a new file. */
+export const withDatabase = async (work, { create = false } = {}) => {
+  const url = loadDatabaseUrl(process.env);
+  if (!create && !/^postgres(ql)?:/.test(url) && !existsSync(url)) {
+    throw new CommandError(`There is no database at ${url}. Check DATABASE_URL.`);
+  }
+  const db = await openDatabase(url);
+  try {
+    return await work(db);
+  } finally {
+    await db.destroy();
+  }
+};
