@@ -1,9 +1,37 @@
 import { useTranslation } from 'react-i18next';
-import { Text } from 'react-native-paper';
+
+import AlertToggle from './components/AlertToggle.js';
+import BiometricsRow from './components/BiometricsRow.js';
+import DeliverySection from './components/DeliverySection.js';
+import ExportRow from './components/ExportRow.js';
+import HelpSection from './components/HelpSection.js';
+import LanguageRow from './components/LanguageRow.js';
+import Section from './components/Section.js';
+import SignOutRow from './components/SignOutRow.js';
+import { PREFERENCE_TYPES } from '../../../rules/eventTypes.js';
+import Screen from '../shared/Screen.js';
 
 const SettingsScreen = () => {
   const { t } = useTranslation();
-  return <Text>{t('settings.title')}</Text>;
+  return (
+    <Screen title={t('settings.title')} scroll>
+      <DeliverySection />
+      <Section title={t('settings.alerts.title')}>
+        {PREFERENCE_TYPES.map((type) => (
+          <AlertToggle key={type} type={type} />
+        ))}
+      </Section>
+      <Section title={t('settings.phone')}>
+        <LanguageRow />
+        <BiometricsRow />
+      </Section>
+      <HelpSection />
+      <Section title={t('settings.account')}>
+        <ExportRow />
+        <SignOutRow />
+      </Section>
+    </Screen>
+  );
 };
 
 export default SettingsScreen;

@@ -1,0 +1,28 @@
+import PropTypes from 'prop-types';
+import { View } from 'react-native';
+
+import { wordAlert } from '../../../../rules/alertWording.js';
+import { tones } from '../../../styles/theme.js';
+import TimelineRow from '../../shared/TimelineRow.js';
+import { toneOfEvent } from '../../shared/eventLook.js';
+import { useTimeFormat } from '../../shared/useTimeFormat.js';
+
+const TimelineEvent = ({ event }) => {
+  const { moment, reader } = useTimeFormat();
+  const { title, body } = wordAlert(event, reader);
+  return (
+    <View accessible testID="timeline-event">
+      <TimelineRow
+        color={tones[toneOfEvent(event)].color}
+        title={title}
+        detail={body.replace(`${title}. `, '')}
+        time={moment(event.at)}
+        struck={event.voided}
+      />
+    </View>
+  );
+};
+
+TimelineEvent.propTypes = { event: PropTypes.object.isRequired };
+
+export default TimelineEvent;
