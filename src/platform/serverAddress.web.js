@@ -1,0 +1,2 @@
+export const serverUrl = () =>
+  (process.env.EXPO_PUBLIC_SERVER_URL || window.location.origin).replace(/\/+$/, '');

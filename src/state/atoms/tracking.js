@@ -1,0 +1,11 @@
+import { atom } from 'jotai';
+
+import { memoize } from '../memoize.js';
+
+export const positionsAtom = atom({});
+
+export const etasAtom = atom({});
+
+export const positionAtom = memoize((rideId) => atom((get) => get(positionsAtom)[rideId] ?? null));
+
+export const etaAtom = memoize((rideId) => atom((get) => get(etasAtom)[rideId] ?? null));

@@ -1,0 +1,115 @@
+// Turns new alerts and replies into notifications, and takes back those that no longer hold.
+import { wordAlert } from '../../../rules/alertWording.js';
+import { DAY } from '../../../rules/durations.js';
+import { i18n } from '../../../rules/i18n.js';
+import { chooseChannels, comesInBursts } from '../../../rules/notifications.js';
+import { pushChannel } from '../../platform/pushChannel';
+import { apply } from '../applier/applier.js';
+import { isLinkedIn } from '../applier/changes.js';
+import { isUnread } from '../applier/lists.js';
+import { accountAtom, accountField } from '../atoms/account.js';
+import { alertsAtom } from '../atoms/alerts.js';
+import { threadOnScreenAtom } from '../atoms/messages.js';
+import { readerAtom } from '../atoms/session.js';
+import { saveCache } from '../cache/cache.js';
+import { serverNow } from '../clock.js';
+import { store } from '../store.js';
+import { createQueue, tolerate } from '../tasks.js';
+
+const BURST_WAIT_MS = 400;
+
+const inOrder = createQueue();
+let sounds = [];
+let burstTimer = null;
+
+export const withdrawNotifications = (test) =>
+  inOrder(() => pushChannel.withdraw(test)).catch(tolerate);
+
+const highest = (rows, floor) => Math.max(floor, rows[0]?.number ?? 0);
+
+/** The marks that leave nothing in the account to announce. */
+export const allAnnounced = ({ alerts, messages, announced }) => ({
+  alerts: highest(alerts.rows, announced?.alerts ?? 0),
+  // The parent's own message can come back ahead of an earlier reply.
+  messages: highest(
+    messages.rows.filter(({ sender }) => sender === 'dispatch'),
+    announced?.messages ?? 0
+  ),
+});
+
+const unannounced = (account, list) =>
+  account[list].rows.filter(({ number }) => number > account.announced[list]).reverse();
+
+const alertNews = (alert) => ({
+  ...alert,
+  ...wordAlert(alert, store.get(readerAtom)),
+  target: alert.rideId ? { kind: 'ride', rideId: alert.rideId } : { kind: 'inbox' },
+});
+
+const replyNews = (message) => ({
+  ...message,
+  type: 'message',
+  rideId: null,
+  at: message.sentAt,
+  title: i18n.t('notifications.reply'),
+  target: { kind: 'dispatch' },
+});
+
+const isWorthTelling = (row) =>
+  isUnread(row) && !row.voided && serverNow() - Date.parse(row.createdAt ?? row.sentAt) < DAY;
+
+const announce = () => {
+  const account = store.get(accountAtom);
+  const alerts = unannounced(account, 'alerts');
+  const replies = unannounced(account, 'messages').filter(({ sender }) => sender === 'dispatch');
+  if (alerts.length + replies.length === 0) return;
+  const announced = allAnnounced(account);
+  apply((latest) => ({ ...latest, announced }));
+
+  const news = [
+    ...alerts.filter(isWorthTelling).map(alertNews),
+    ...(store.get(threadOnScreenAtom) ? [] : replies.filter(isWorthTelling).map(replyNews)),
+  ];
+  const chosen = chooseChannels(news, sounds, serverNow());
+  sounds = chosen.sounds;
+  for (const { id, title, body, childId, target } of news) {
+    const data = { id, parentId: account.parent.id, childId, target };
+    const notification = { id, title, body, data, channel: chosen.channels.get(id) };
+    inOrder(() => pushChannel.present(notification)).catch(tolerate);
+  }
+  // Saved last: an app killed in between shows a notification again under its id, and loses none.
+  inOrder(() => setTimeout(saveCache));
+};
+
+/** Raises one notification for each row that has had none. */
+export const announceNews = () => {
+  const account = store.get(accountAtom);
+  if (!account.announced || burstTimer) return;
+  if (!unannounced(account, 'alerts').some(comesInBursts)) return announce();
+  burstTimer = setTimeout(() => {
+    burstTimer = null;
+    announce();
+  }, BURST_WAIT_MS);
+};
+
+export const startAnnouncer = () => {
+  let voided = new Set();
+  const withdrawVoided = () => {
+    const ids = store.get(alertsAtom).flatMap((alert) => (alert.voided ? [alert.id] : []));
+    if (ids.some((id) => !voided.has(id))) withdrawNotifications(({ id }) => ids.includes(id));
+    voided = new Set(ids);
+  };
+  const withdrawUnlinked = () => {
+    const isLinked = isLinkedIn(store.get(accountAtom));
+    withdrawNotifications((data) => !isLinked(data));
+  };
+  return [
+    store.sub(alertsAtom, withdrawVoided),
+    store.sub(accountField('children'), withdrawUnlinked),
+    () => {
+      clearTimeout(burstTimer);
+      burstTimer = null;
+      sounds = [];
+    },
+  ];
+};
