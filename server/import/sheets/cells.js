@@ -5,7 +5,7 @@ import { textLength } from '../../../rules/limits.js';
 
 const SHOWN_MAX_LENGTH = 60;
 const SCIENTIFIC = /^[+-]?\d[.,]?\d*e\+\d+$|^[+-]?\d[.,]\d+e\d+$/i;
-const ZERO_DECIMALS = /[.,]0{1,2}$/;
+const FULL_WIDTH = /[\uff01-\uff5e]/g;
 const RETYPE = 'Format the column as Text, type it again and save.';
 
 export class CellError extends Error {}
@@ -20,6 +20,7 @@ export const refuse = (text, cause) => {
 export const tidy = (raw) =>
   raw
     .normalize('NFC')
+    .replace(FULL_WIDTH, (character) => character.normalize('NFKC'))
     .replace(/[\p{Bidi_Control}\u200b\ufeff]/gu, '')
     .replace(/\s+/g, ' ')
     .trim()
@@ -35,6 +36,8 @@ export const readText = (maxLength) => (text) => {
   return text;
 };
 
+const withoutZeroDecimals = (text) => text.replace(/^(\d+)[.,]00?$/, '$1');
+
 const refuseScientific = (text) => {
   if (SCIENTIFIC.test(text)) {
     refuse(
@@ -46,12 +49,12 @@ const refuseScientific = (text) => {
 
 export const readId = (maxLength) => (text) => {
   refuseScientific(text);
-  return readText(maxLength)(text);
+  return readText(maxLength)(withoutZeroDecimals(text));
 };
 
 export const readPhone = (country) => (text) => {
   refuseScientific(text);
-  const phone = parsePhoneNumberFromString(text.replace(/^(\d+)[.,]0{1,2}$/, '$1'), {
+  const phone = parsePhoneNumberFromString(withoutZeroDecimals(text), {
     defaultCountry: country,
     extract: false,
   });
@@ -73,7 +76,7 @@ export const readChoice = (choices) => (text) =>
   refuse(text, `is not one of: ${choices.join(', ')}.`);
 
 export const readSequence = (text) => {
-  const digits = text.replace(ZERO_DECIMALS, '');
+  const digits = withoutZeroDecimals(text);
   return /^\d{1,6}$/.test(digits) ? Number(digits) : refuse(text, 'is not a whole number.');
 };
 

@@ -77,9 +77,14 @@ export const readSheet = (dir, sheet, findings) => {
   const repeatsHeader = (cells) =>
     [...positions].every(([field, position]) => fieldOf(cells[position] ?? '') === field);
   const width = table.header.cells.length;
-  return table.rows.flatMap(({ number, cells: untidy }) => {
-    const cells = untidy.map(tidy);
-    if (!cells.some(Boolean) || repeatsHeader(cells)) return [];
+  const filled = table.rows
+    .map(({ number, cells }) => ({ number, cells: cells.map(tidy) }))
+    .filter(({ cells }) => cells.some(Boolean) && !repeatsHeader(cells));
+  if (filled.length === 0) {
+    findings.error({ file }, 'there are no rows under the header.');
+    return null;
+  }
+  return filled.flatMap(({ number, cells }) => {
     if (cells.slice(width).some(Boolean)) {
       findings.error(
         { file, row: number },

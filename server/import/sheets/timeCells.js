@@ -29,7 +29,7 @@ export const readTime = (text) => {
 };
 
 const readDay = (word, text) => {
-  const meant = DAY_NAMES.filter((name) => `${name}s`.startsWith(word));
+  const meant = DAY_NAMES.filter((name) => word && `${name}s`.startsWith(word));
   if (meant.length > 1) refuse(text, `has "${word}", which may be ${meant.join(' or ')}.`);
   const day = SHORT_DAYS.get(word) ?? DAY_NAMES.indexOf(meant[0]);
   if (day < 0) refuse(text, 'is not a list of days such as Mon Wed Fri, mon,wed or Mon-Thu.');
