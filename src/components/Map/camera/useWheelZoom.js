@@ -1,0 +1,2 @@
+/** Phones have no wheel: they pinch. */
+export const useWheelZoom = () => {};

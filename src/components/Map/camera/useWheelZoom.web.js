@@ -1,0 +1,28 @@
+import { useEffect } from 'react';
+
+import { jumpTo, zoomAround } from './zoomAround.js';
+
+const PIXELS_A_LEVEL = 300;
+const REDRAW_AFTER_MS = 120;
+
+/** Zooms with a mouse wheel or a trackpad, around the pointer. */
+export const useWheelZoom = (mapRef, camera, onTakeOver) => {
+  useEffect(() => {
+    const element = mapRef.current;
+    let timer;
+    const zoom = (event) => {
+      event.preventDefault();
+      onTakeOver();
+      const box = element.getBoundingClientRect();
+      const focus = { x: event.clientX - box.left, y: event.clientY - box.top };
+      jumpTo(camera, zoomAround(camera, box, focus, -event.deltaY / PIXELS_A_LEVEL));
+      clearTimeout(timer);
+      timer = setTimeout(camera.redraw, REDRAW_AFTER_MS);
+    };
+    element.addEventListener('wheel', zoom, { passive: false });
+    return () => {
+      element.removeEventListener('wheel', zoom);
+      clearTimeout(timer);
+    };
+  }, [mapRef, camera, onTakeOver]);
+};
