@@ -98,6 +98,14 @@ export const layout = {
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   column: { width: '100%', maxWidth: sizes.column, alignSelf: 'center' },
   card: { backgroundColor: colors.surface, borderRadius: radius.lg, ...shadows.card },
+  field: {
+    minHeight: sizes.bar,
+    paddingHorizontal: space.md,
+    borderRadius: radius.md,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+  },
 };
 
 export const paperTheme = {

@@ -33,6 +33,7 @@ export default {
     continue: 'Continue',
     tickFirst: 'Tick the box to continue.',
     failed: "Your answer couldn't be saved. Check your connection, then tap Continue again.",
+    outdated: 'Your provider uses a different version of this notice. Update the app to continue.',
     decline: 'Decline',
     declineTitle: 'Decline and sign out?',
     declineMessage:

@@ -1,1 +1,42 @@
-export default {};
+export default {
+  heading: 'Know where the bus is',
+  intro: "Sign in with the number that your school or bus company has. We'll text you a code.",
+  phoneLabel: 'Phone number',
+  country: 'Country',
+  countryCode: 'Country code {{code}}',
+  searchCountries: 'Search countries',
+  sendCode: 'Send code',
+  codeTitle: 'Sign in',
+  codeHeading: 'Enter your code',
+  codeSent: 'We texted a code to {{phone}}.',
+  codeLabel: 'Six-digit code',
+  verify: 'Sign in',
+  resend: 'Resend code',
+  resendIn: 'Resend code in {{seconds}} s',
+  resent: 'A new code is on its way.',
+  errors: {
+    invalid: 'Enter a full phone number, with its area code.',
+    not_registered:
+      "This number isn't registered by a transport provider. Contact your school or bus company.",
+    sms_unavailable: "The code couldn't be sent. Try again in a moment.",
+    rate_limited: 'Too many tries. Try again in {{wait}}.',
+    incomplete: 'Enter all six digits.',
+    wrong_code: 'That code is wrong or has expired. Check the text and try again.',
+    locked: 'Too many wrong codes. Code entry is locked for {{wait}}.',
+    network: "The server can't be reached. Check your connection and try again.",
+    other: 'Something went wrong on our side. Try again in a moment.',
+  },
+  signedOut: {
+    expired: 'Your session has ended. Sign in again.',
+    biometrics: "Face or fingerprint unlock didn't work or has changed. Sign in with a code.",
+    declined: 'You declined the notice, so you were signed out. Sign in to read it again.',
+  },
+  unlock: {
+    heading: 'The app is locked',
+    intro: 'Unlock with your face or fingerprint.',
+    unlock: 'Unlock',
+    bySms: 'Sign in with a text code',
+    failed_one: "That didn't work. 1 try left.",
+    failed_other: "That didn't work. {{count}} tries left.",
+  },
+};

@@ -34,6 +34,8 @@ export default {
     continue: 'Continuar',
     tickFirst: 'Marque la casilla para continuar.',
     failed: 'No se pudo guardar su respuesta. Revise su conexión y toque Continuar otra vez.',
+    outdated:
+      'Su proveedor usa otra versión de este aviso. Actualice la aplicación para continuar.',
     decline: 'Rechazar',
     declineTitle: '¿Rechazar y cerrar sesión?',
     declineMessage:
@@ -41,7 +43,7 @@ export default {
     declineConfirm: 'Cerrar sesión',
   },
   permission: {
-    title: 'Avisos',
+    title: 'Notificaciones',
     heading: 'Sepa cuándo su hijo o hija sube y baja',
     why: 'Permita las notificaciones para enterarse de subidas, bajadas y retrasos. Puede elegir cuáles en Ajustes.',
     allow: 'Permitir notificaciones',

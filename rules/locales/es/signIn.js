@@ -1,1 +1,43 @@
-export default {};
+export default {
+  heading: 'Sepa dónde está el autobús',
+  intro:
+    'Entre con el número que tiene su escuela o empresa de transporte. Le enviaremos un código por SMS.',
+  phoneLabel: 'Número de teléfono',
+  country: 'País',
+  countryCode: 'Prefijo del país {{code}}',
+  searchCountries: 'Buscar país',
+  sendCode: 'Enviar código',
+  codeTitle: 'Iniciar sesión',
+  codeHeading: 'Escriba su código',
+  codeSent: 'Enviamos un código por SMS al {{phone}}.',
+  codeLabel: 'Código de seis dígitos',
+  verify: 'Entrar',
+  resend: 'Reenviar código',
+  resendIn: 'Reenviar código en {{seconds}} s',
+  resent: 'Le enviamos un código nuevo.',
+  errors: {
+    invalid: 'Escriba el número completo, con su código de área.',
+    not_registered:
+      'Ningún proveedor de transporte registró este número. Comuníquese con su escuela o empresa de transporte.',
+    sms_unavailable: 'No se pudo enviar el código. Inténtelo de nuevo en un momento.',
+    rate_limited: 'Demasiados intentos. Vuelva a intentarlo en {{wait}}.',
+    incomplete: 'Escriba los seis dígitos.',
+    wrong_code: 'El código es incorrecto o caducó. Revise el SMS e inténtelo de nuevo.',
+    locked: 'Demasiados códigos incorrectos. Podrá volver a intentarlo en {{wait}}.',
+    network: 'No hay conexión con el servidor. Revise su conexión e inténtelo de nuevo.',
+    other: 'Algo falló de nuestro lado. Inténtelo de nuevo en un momento.',
+  },
+  signedOut: {
+    expired: 'Su sesión terminó. Vuelva a iniciarla.',
+    biometrics: 'El desbloqueo con rostro o huella falló o cambió. Entre con un código.',
+    declined: 'Rechazó el aviso y se cerró su sesión. Entre de nuevo para volver a leerlo.',
+  },
+  unlock: {
+    heading: 'La aplicación está bloqueada',
+    intro: 'Desbloquéela con su rostro o su huella.',
+    unlock: 'Desbloquear',
+    bySms: 'Entrar con un código por SMS',
+    failed_one: 'No funcionó. Le queda 1 intento.',
+    failed_other: 'No funcionó. Le quedan {{count}} intentos.',
+  },
+};
