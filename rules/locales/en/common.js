@@ -23,6 +23,12 @@ export default {
   zone: '{{city}} time',
   timesIn: 'Times are in {{zone}}.',
   ride: { pickup: 'Morning ride', dropoff: 'Afternoon ride' },
+  state: {
+    scheduled: 'Scheduled',
+    active: 'Active',
+    completed: 'Completed',
+    cancelled: 'Cancelled',
+  },
   bus: 'Bus {{bus}}',
   withdrawn: 'Withdrawn: this was reported by mistake.',
   messageDispatch: 'Message dispatch',

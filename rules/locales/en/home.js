@@ -1,7 +1,7 @@
 const stage = (headline, detail) => ({ headline, detail });
 
 export default {
-  title: 'Today',
+  title: 'Today · {{day}}',
   settings: 'Settings',
   calendar: 'Calendar',
   alerts: 'Alerts',
@@ -17,6 +17,7 @@ export default {
   openTrip: 'Trip details',
   confirmed: 'Confirmed.',
   confirmPending: 'Confirmation pending.',
+  latest: 'Latest: {{event}}, {{time}}.',
   steps: { onTheWay: 'On the way', onBoard: 'On board', droppedOff: 'Dropped off' },
 
   theTime_one: '{{time}}',
@@ -60,9 +61,9 @@ export default {
     pendingUnskip: 'Change pending: not sent yet, so this ride still counts as skipped.',
   },
 
-  noDispatch: 'Call the school or bus company now.',
+  noDispatch: 'If you are unsure where your child is, call the school or bus company.',
   dismissTitle: 'Dismiss this alert?',
-  dismissMessage: 'Dismiss it only if you know where {{child}} is. It stays in Alerts.',
+  dismissMessage: 'Dismiss it only if you know where {{child}} is.',
 
   failed: {
     skipped: 'Your skip did not go through',

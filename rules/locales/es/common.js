@@ -23,6 +23,12 @@ export default {
   zone: 'hora de {{city}}',
   timesIn: 'Horarios en {{zone}}.',
   ride: { pickup: 'Viaje de la mañana', dropoff: 'Viaje de la tarde' },
+  state: {
+    scheduled: 'Programado',
+    active: 'En curso',
+    completed: 'Terminado',
+    cancelled: 'Cancelado',
+  },
   bus: 'Autobús {{bus}}',
   withdrawn: 'Anulado: se informó por error.',
   messageDispatch: 'Escribir a la central',

@@ -1,7 +1,7 @@
 const stage = (headline, detail) => ({ headline, detail });
 
 export default {
-  title: 'Hoy',
+  title: 'Hoy · {{day}}',
   settings: 'Ajustes',
   calendar: 'Calendario',
   alerts: 'Alertas',
@@ -17,6 +17,7 @@ export default {
   openTrip: 'Detalles del viaje',
   confirmed: 'Confirmado.',
   confirmPending: 'Confirmación pendiente.',
+  latest: 'Lo último: {{event}}, {{time}}.',
   steps: { onTheWay: 'En camino', onBoard: 'A bordo', droppedOff: 'Bajó' },
 
   theTime_one: 'la {{time}}',
@@ -67,9 +68,10 @@ export default {
     pendingUnskip: 'Cambio pendiente: aún no se envió, así que el viaje sigue omitido.',
   },
 
-  noDispatch: 'Llame ahora a la escuela o a la empresa de transporte.',
+  noDispatch:
+    'Si no sabe dónde está su hijo o hija, llame a la escuela o a la empresa de transporte.',
   dismissTitle: '¿Descartar esta alerta?',
-  dismissMessage: 'Descártela solo si sabe dónde está {{child}}. Seguirá en Alertas.',
+  dismissMessage: 'Descártela solo si sabe dónde está {{child}}.',
 
   failed: {
     skipped: 'No se pudo omitir el viaje',

@@ -10,13 +10,13 @@ import CallDispatchButton from './CallDispatchButton.js';
 import { providerAtom } from '../../state/atoms/session.js';
 
 /** Call and Message dispatch, each only where the provider has enabled it. */
-const DispatchActions = ({ rideId }) => {
+const DispatchActions = ({ rideId, style }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { callingEnabled, messagingEnabled } = useAtomValue(providerAtom) ?? {};
   if (!callingEnabled && !messagingEnabled) return null;
   return (
-    <ButtonRow>
+    <ButtonRow style={style}>
       <CallDispatchButton style={styles.button} />
       {messagingEnabled && (
         <Button
@@ -31,7 +31,7 @@ const DispatchActions = ({ rideId }) => {
   );
 };
 
-DispatchActions.propTypes = { rideId: PropTypes.string };
+DispatchActions.propTypes = { rideId: PropTypes.string, style: PropTypes.any };
 
 const styles = StyleSheet.create({ button: { flexGrow: 1 } });
 

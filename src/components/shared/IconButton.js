@@ -3,11 +3,15 @@ import { StyleSheet } from 'react-native';
 
 import Icon from './Icon.js';
 import Touchable from './Touchable.js';
-import { radius, sizes } from '../../styles/theme.js';
+import { colors, radius, sizes } from '../../styles/theme.js';
 
-const IconButton = ({ icon, label, onPress, color, style }) => (
-  <Touchable aria-label={label} onPress={onPress} style={[styles.button, style]}>
-    <Icon name={icon} color={color} size={24} />
+const IconButton = ({ icon, label, onPress, color, disabled, style }) => (
+  <Touchable
+    aria-label={label}
+    disabled={disabled}
+    onPress={onPress}
+    style={[styles.button, style]}>
+    <Icon name={icon} color={disabled ? colors.outline : color} size={24} />
   </Touchable>
 );
 
@@ -16,6 +20,7 @@ IconButton.propTypes = {
   label: PropTypes.string.isRequired,
   onPress: PropTypes.func.isRequired,
   color: PropTypes.string,
+  disabled: PropTypes.bool,
   style: PropTypes.any,
 };
 

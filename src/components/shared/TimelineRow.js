@@ -6,12 +6,13 @@ import AppText from './AppText.js';
 import { colors, radius, space } from '../../styles/theme.js';
 
 /** One thing that happened, behind a coloured bar. A withdrawn one is struck through and says so. */
-const TimelineRow = ({ color, title, detail, time, struck, children }) => {
+const TimelineRow = ({ color, leading, title, detail, time, struck, children }) => {
   const { t } = useTranslation();
   const strike = struck && styles.struck;
   return (
     <View style={styles.row}>
       <View style={[styles.bar, { backgroundColor: struck ? colors.hairline : color }]} />
+      {leading}
       <View style={styles.words}>
         <View style={styles.top}>
           <AppText variant="label" style={[styles.title, strike]}>
@@ -41,6 +42,7 @@ const TimelineRow = ({ color, title, detail, time, struck, children }) => {
 
 TimelineRow.propTypes = {
   color: PropTypes.string.isRequired,
+  leading: PropTypes.node,
   title: PropTypes.string.isRequired,
   detail: PropTypes.string,
   time: PropTypes.string,

@@ -1,0 +1,55 @@
+import { useAtomValue } from 'jotai';
+import PropTypes from 'prop-types';
+import { useTranslation } from 'react-i18next';
+
+import ChildCards from './components/ChildCards.js';
+import FailedDecision from './components/FailedDecision.js';
+import FreshnessNote from './components/FreshnessNote.js';
+import HomeChips from './components/HomeChips.js';
+import PermissionBanner from './components/PermissionBanner.js';
+import PinnedAlarm from './components/PinnedAlarm.js';
+import { formatDay } from '../../../rules/time.js';
+import { useNotificationTaps } from '../../navigation/useNotificationTaps.js';
+import { pinnedRidesAtom } from '../../state/atoms/alerts.js';
+import { failedDecisionsAtom } from '../../state/atoms/outbox.js';
+import { todayAtom } from '../../state/atoms/rides.js';
+import AppBadge from '../shared/AppBadge.js';
+import Screen from '../shared/Screen.js';
+import { usePullToRefresh } from '../shared/usePullToRefresh.js';
+
+const HomeScreen = ({ navigation }) => {
+  const { t, i18n } = useTranslation();
+  const today = useAtomValue(todayAtom);
+  const pinnedRides = useAtomValue(pinnedRidesAtom);
+  const failures = useAtomValue(failedDecisionsAtom);
+  const refreshControl = usePullToRefresh();
+  useNotificationTaps();
+
+  return (
+    <Screen
+      scroll
+      title={t('home.title', { day: formatDay(today, i18n.language) })}
+      leading={<AppBadge />}
+      action={{
+        icon: 'cog',
+        label: t('home.settings'),
+        onPress: () => navigation.navigate('Settings'),
+      }}
+      chips={<HomeChips />}
+      refreshControl={refreshControl}>
+      {pinnedRides.map((ride) => (
+        <PinnedAlarm key={ride.id} ride={ride} />
+      ))}
+      {failures.map((failure) => (
+        <FailedDecision key={failure.id} failure={failure} />
+      ))}
+      <FreshnessNote />
+      <PermissionBanner />
+      <ChildCards />
+    </Screen>
+  );
+};
+
+HomeScreen.propTypes = { navigation: PropTypes.object.isRequired };
+
+export default HomeScreen;
