@@ -25,20 +25,11 @@ let burstTimer = null;
 export const withdrawNotifications = (test) =>
   inOrder(() => pushChannel.withdraw(test)).catch(tolerate);
 
-const highest = (rows, floor) => Math.max(floor, rows[0]?.number ?? 0);
-
-/** The marks that leave nothing in the account to announce. */
-export const allAnnounced = ({ alerts, messages, announced }) => ({
-  alerts: highest(alerts.rows, announced?.alerts ?? 0),
-  // The parent's own message can come back ahead of an earlier reply.
-  messages: highest(
-    messages.rows.filter(({ sender }) => sender === 'dispatch'),
-    announced?.messages ?? 0
-  ),
-});
-
+// The parent's own message can come back ahead of an earlier reply, so it moves no mark.
 const unannounced = (account, list) =>
-  account[list].rows.filter(({ number }) => number > account.announced[list]).reverse();
+  account[list].rows
+    .filter(({ number, sender }) => number > account.announced[list] && sender !== 'parent')
+    .reverse();
 
 const alertNews = (alert) => ({
   ...alert,
@@ -61,9 +52,12 @@ const isWorthTelling = (row) =>
 const announce = () => {
   const account = store.get(accountAtom);
   const alerts = unannounced(account, 'alerts');
-  const replies = unannounced(account, 'messages').filter(({ sender }) => sender === 'dispatch');
+  const replies = unannounced(account, 'messages');
   if (alerts.length + replies.length === 0) return;
-  const announced = allAnnounced(account);
+  const announced = {
+    alerts: alerts.at(-1)?.number ?? account.announced.alerts,
+    messages: replies.at(-1)?.number ?? account.announced.messages,
+  };
   apply((latest) => ({ ...latest, announced }));
 
   const news = [

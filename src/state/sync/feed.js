@@ -74,9 +74,8 @@ export const receiveNumbered = (frame) => {
   }
 };
 
-/** A number below ours is checked too: the server may have been restored from a backup. */
 export const receiveLatestSeq = (seq) => {
-  latestSeq = seq;
+  latestSeq = Math.max(latestSeq, seq);
   if (seq !== currentSeq()) catchUp();
 };
 

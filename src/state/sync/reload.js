@@ -1,4 +1,3 @@
-import { allAnnounced } from './announcer.js';
 import { addDays, dateIn } from '../../../rules/time.js';
 import { applyRead } from '../applier/applier.js';
 import { withChildren, withPreferences, withRideRange } from '../applier/changes.js';
@@ -52,12 +51,12 @@ const withEverything = (account, { range, rides, preferences, unread, alerts, me
   messages: messages ? listFromPage(messages, unread.messages) : EMPTY_LIST,
 });
 
-/** A first load raises no notification. Nor does one from a server whose numbers went back. */
-const startingAt = (account, seq) => {
-  const isFirst = !account.announced || Math.max(...Object.values(account.announced)) > seq;
-  const announced = isFirst ? allAnnounced({ ...account, announced: null }) : account.announced;
-  return { ...account, seq, announced };
-};
+/** A row's number is that of its frame, so a first load raises no notification. */
+const startingAt = (account, seq) => ({
+  ...account,
+  seq,
+  announced: account.announced ?? { alerts: seq, messages: seq },
+});
 
 /** Loads all that the app holds. With no frame number yet, it takes one first. */
 export const loadEverything = async () => {
