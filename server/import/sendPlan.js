@@ -1,4 +1,4 @@
-import { pack } from './collections.js';
+import { groupBy, pack } from './collections.js';
 import { CommandError } from '../cli/CommandError.js';
 
 // Each call is one transaction, and alerts wait while it runs.
@@ -37,9 +37,19 @@ const countRideChanges = (changes, { ridesOfChild }) =>
       .filter(([, total]) => total > 0)
   );
 
-/** Steps go in date order, so a child's one alert is about the first ride that changes. */
+/**
+ * Each child's earliest change goes first, because their one alert is about it. The rest goes a
+ * route at a time: every call makes the phones of its riders' parents reload.
+ */
+const inSendingOrder = (steps) => {
+  const isNews = (step) => step.some(({ announces }) => announces);
+  const rest = steps.filter((step) => !isNews(step));
+  const ofRoute = groupBy(rest, ([{ routeId }]) => routeId);
+  return [...steps.filter(isNews), ...[...ofRoute.values()].flat()];
+};
+
 const tripCalls = ({ steps, tally, changeId }) =>
-  pack(steps, ROWS_A_CALL, weighStep).map((batch, index, batches) => () => {
+  pack(inSendingOrder(steps), ROWS_A_CALL, weighStep).map((batch, index, batches) => () => {
     const changes = batch.flat();
     return {
       trips: changes.flatMap(({ trip }) => trip ?? []),

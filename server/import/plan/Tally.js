@@ -17,6 +17,7 @@ export class Tally {
   ridesOfChild = new Map();
   /** The directions in which each child rode before this import. */
   directionsOfRider = new Map();
+  firstChangeOfChild = new Map();
   leftAlone = { started: 0, foreign: 0, pastDays: 0 };
 
   trip(routeId, outcome, aspects = []) {
@@ -25,6 +26,11 @@ export class Tally {
 
   ride(childId, outcome, aspects = []) {
     record(this.ridesOfChild, childId, outcome, aspects);
+  }
+
+  /** Days are compared in order, so the first one asked about is the earliest. */
+  isFirstChange(childId, date) {
+    return entryOf(this.firstChangeOfChild, childId, () => date) === date;
   }
 
   riding({ rides, direction }) {

@@ -48,22 +48,23 @@ const intoSteps = (changes, moves) => {
 };
 
 const compareRides = (before, after, tally) => {
-  const moves = [];
-  for (const [slot, now] of after) {
-    const was = before.get(slot);
-    const aspects = was ? differences('rides', was, now) : [];
-    if (!was) tally.ride(now.ride.childId, 'added');
-    if (aspects.length > 0) tally.ride(now.ride.childId, 'changed', aspects);
-    if (was && was.trip.id !== now.trip.id) moves.push([was.trip.id, now.trip.id]);
+  const [moves, announcing] = [[], new Set()];
+  for (const [slot, { ride }] of after) if (!before.has(slot)) tally.ride(ride.childId, 'added');
+  for (const [slot, was] of before) {
+    const now = after.get(slot);
+    const aspects = now ? differences('rides', was, now) : [];
+    if (now && now.trip.id !== was.trip.id) moves.push([was.trip.id, now.trip.id]);
+    if (now && aspects.length === 0) continue;
+    tally.ride(was.ride.childId, now ? 'changed' : 'removed', aspects);
+    if (tally.isFirstChange(was.ride.childId, was.trip.date)) announcing.add(was.trip.id);
   }
-  for (const [slot, { ride }] of before) if (!after.has(slot)) tally.ride(ride.childId, 'removed');
-  return moves;
+  return { moves, announcing };
 };
 
 /**
- * What one date needs, as steps: lists of `{id, direction, trip, riderIds}`, where a removal has no
- * `trip` and `riderIds` are the children who rode it so far. Only scheduled trips of an earlier
- * import are changed.
+ * What one date needs, as steps. A step is a list of changes: `trip` is null for a removal,
+ * `riderIds` are the children who rode it so far, and `announces` marks the first day on which one
+ * of them is affected. Only scheduled trips of an earlier import are changed.
  */
 export const planDay = (date, patterns, storedTrips, tally) => {
   const open = byId(storedTrips.filter((trip) => wasImported(trip) && trip.state === 'scheduled'));
@@ -94,17 +95,16 @@ export const planDay = (date, patterns, storedTrips, tally) => {
     tally.trip(item.routeId, before ? 'changed' : 'added', aspects);
   }
 
-  const moves = compareRides(
+  const { moves, announcing } = compareRides(
     slotsOf([...removed, ...changed.flatMap(({ before }) => before ?? [])]),
     slotsOf(changed.map(({ item }) => item)),
     tally
   );
-  const change = (trip, before) => ({
-    id: (trip ?? before).id,
-    direction: (trip ?? before).direction,
-    trip,
-    riderIds: before?.rides.map(({ childId }) => childId) ?? [],
-  });
+  const change = (trip, before) => {
+    const { id, routeId, direction } = trip ?? before;
+    const riderIds = before?.rides.map(({ childId }) => childId) ?? [];
+    return { id, routeId, direction, trip, riderIds, announces: announcing.has(id) };
+  };
   return intoSteps(
     [
       ...changed.map(({ item, before }) => change(item, before)),
