@@ -3,5 +3,5 @@ import { backUp } from '../../db/backup.js';
 
 export default async (file) => {
   await backUp(loadDatabaseUrl(process.env), file);
-  console.log(`Saved ${file}. To restore it, stop the server and put it in the database's place.`);
+  console.log(`Saved ${file}.`);
 };
