@@ -1,5 +1,5 @@
 import { useAtomValue } from 'jotai';
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { signInBySms, unlock } from '../../state/actions/biometrics.js';
@@ -17,13 +17,9 @@ const UnlockScreen = () => {
   const triesLeft = useAtomValue(unlockTriesLeftAtom);
   const [outcome, setOutcome] = useState('prompting');
 
-  const prompt = useCallback(async () => {
-    setOutcome('prompting');
-    setOutcome(await unlock());
-  }, []);
   useEffect(() => {
-    prompt();
-  }, [prompt]);
+    if (outcome === 'prompting') unlock().then(setOutcome);
+  }, [outcome]);
 
   return (
     <Screen scroll title={t('common.appName')} leading={<AppBadge />}>
@@ -39,7 +35,7 @@ const UnlockScreen = () => {
         icon="fingerprint"
         label={t('signIn.unlock.unlock')}
         busy={outcome === 'prompting'}
-        onPress={prompt}
+        onPress={() => setOutcome('prompting')}
       />
       <Button kind="secondary" label={t('signIn.unlock.bySms')} onPress={() => signInBySms()} />
       <NoticeLink />

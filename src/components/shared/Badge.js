@@ -8,6 +8,7 @@ import { colors, sizes } from '../../styles/theme.js';
 const Badge = ({ color, icon, letter, size = sizes.badge, iconColor = colors.inverse }) => (
   <View
     aria-hidden
+    testID="badge"
     style={[
       styles.circle,
       { width: size, height: size, borderRadius: size / 2, backgroundColor: color },
