@@ -17,8 +17,9 @@ const markDays = (rides, today, selected) => {
   const days = { [today]: { isToday: true } };
   days[selected] = { ...days[selected], isSelected: true };
   for (const ride of rides) {
-    const day = (days[ride.date] ??= {});
-    (day.rides ??= []).push({ id: ride.id, direction: ride.direction, mark: markOf(ride) });
+    const day = days[ride.date];
+    const mark = { id: ride.id, direction: ride.direction, mark: markOf(ride) };
+    days[ride.date] = { ...day, rides: [...(day?.rides ?? []), mark] };
   }
   return days;
 };
