@@ -32,13 +32,6 @@ export default {
     undo: 'Undo pending',
     waiting: 'It will be sent as soon as there is a connection.',
   },
-  failed: {
-    confirmed: 'Your confirmation was not saved',
-    skipped: 'Your skip was not saved',
-    undo: 'Your undo was not saved',
-    cutoff: 'The cutoff passed before it reached your provider.',
-    refused: 'Your provider did not accept it.',
-  },
   stillExpected: 'The bus still expects {{child}}.',
   stillSkipped: 'The bus does not expect {{child}}.',
   sheet: {

@@ -29,7 +29,6 @@ export default {
   unsent: {
     held: 'This waited over 15 minutes and may be out of date. Do you still want to send it?',
     failed: 'Dispatch did not get this message.',
-    rideGone: 'Dispatch did not get this message: its ride was removed. Edit it to send it again.',
     send: 'Send now',
     retry: 'Retry',
     edit: 'Edit',

@@ -32,13 +32,6 @@ export default {
     undo: 'Pendiente de deshacer',
     waiting: 'Se enviará en cuanto haya conexión.',
   },
-  failed: {
-    confirmed: 'No se guardó su confirmación',
-    skipped: 'No se pudo omitir el viaje',
-    undo: 'No se pudo deshacer',
-    cutoff: 'La hora límite pasó antes de que el cambio llegara a su proveedor.',
-    refused: 'Su proveedor no aceptó el cambio.',
-  },
   stillExpected: 'El autobús todavía espera a {{child}}.',
   stillSkipped: 'El autobús no espera a {{child}}.',
   sheet: {

@@ -29,7 +29,6 @@ export default {
   unsent: {
     held: 'Esperó más de 15 minutos y puede que ya no sea actual. ¿Aún quiere enviarlo?',
     failed: 'La central no recibió este mensaje.',
-    rideGone: 'La central no recibió este mensaje: su viaje se eliminó. Edítelo para reenviarlo.',
     send: 'Enviar ahora',
     retry: 'Reintentar',
     edit: 'Editar',

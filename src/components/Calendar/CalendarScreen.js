@@ -5,17 +5,21 @@ import { View } from 'react-native';
 
 import ChildCalendar from './components/ChildCalendar.js';
 import SkipSheet from './components/SkipSheet.js';
+import { failedDecisionsAtom } from '../../state/atoms/outbox.js';
 import { childrenAtom } from '../../state/atoms/rides.js';
 import { layout } from '../../styles/theme.js';
+import FailedDecision from '../Home/components/FailedDecision.js';
 import ChildBadge from '../shared/ChildBadge.js';
 import Chip from '../shared/Chip.js';
-import EmptyOnceLoaded from '../shared/EmptyOnceLoaded.js';
+import EmptyState from '../shared/EmptyState.js';
 import Screen from '../shared/Screen.js';
+import WhenLoaded from '../shared/WhenLoaded.js';
 
 /** One child's month of rides, to confirm or skip. */
 const CalendarScreen = () => {
   const { t } = useTranslation();
   const children = useAtomValue(childrenAtom);
+  const failures = useAtomValue(failedDecisionsAtom);
   const [childId, setChildId] = useState(null);
   const [skippingId, setSkippingId] = useState(null);
   const child = children.find(({ id }) => id === childId) ?? children[0];
@@ -34,14 +38,19 @@ const CalendarScreen = () => {
     <View style={layout.fill}>
       <View aria-hidden={skippingId !== null} style={layout.fill}>
         <Screen title={t('calendar.title')} chips={child && chips} scroll>
+          {failures.map((failure) => (
+            <FailedDecision key={failure.id} failure={failure} />
+          ))}
           {child ? (
             <ChildCalendar child={child} onSkip={setSkippingId} />
           ) : (
-            <EmptyOnceLoaded
-              icon="calendar-blank-outline"
-              title={t('calendar.noRides')}
-              message={t('calendar.noChildren')}
-            />
+            <WhenLoaded>
+              <EmptyState
+                icon="calendar-blank-outline"
+                title={t('calendar.noRides')}
+                message={t('calendar.noChildren')}
+              />
+            </WhenLoaded>
           )}
         </Screen>
       </View>

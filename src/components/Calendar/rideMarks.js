@@ -14,7 +14,3 @@ export const markOf = ({ state, decision, pendingChange, failedChange }) => {
   if (failedChange) return 'failed';
   return decision?.decision ?? 'scheduled';
 };
-
-/** The sentence on what the bus goes by, which is only what the server has accepted. */
-export const expectationKey = ({ childStatus }) =>
-  childStatus === 'skipped' ? 'calendar.stillSkipped' : 'calendar.stillExpected';

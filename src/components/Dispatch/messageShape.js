@@ -8,5 +8,4 @@ export const messageShape = PropTypes.shape({
   rideId: PropTypes.string,
   status: PropTypes.oneOf(['sending', 'sent', 'failed']).isRequired,
   delivery: PropTypes.string,
-  error: PropTypes.string,
 });

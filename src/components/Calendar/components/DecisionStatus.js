@@ -8,31 +8,40 @@ import { sizes, space } from '../../../styles/theme.js';
 import AppText from '../../shared/AppText.js';
 import Button from '../../shared/Button.js';
 import { useAnnouncement } from '../../shared/useAnnouncement.js';
-import { expectationKey, markOf } from '../rideMarks.js';
+import { markOf } from '../rideMarks.js';
 import { rideShape } from '../rideShape.js';
 
-const describe = (ride, mark, child, t) => {
-  const { decision, pendingChange } = ride;
-  if (mark === 'scheduled') return [t('calendar.expected')];
-  if (mark === 'cancelled') return [t('calendar.mark.cancelled')];
+const describe = ({ decision, pendingChange, childStatus }, mark, child, t) => {
+  const isSkipped = childStatus === 'skipped';
+  // The bus goes by what the server has accepted, whatever the parent has tapped since.
+  const whatStands = t(isSkipped ? 'calendar.stillSkipped' : 'calendar.stillExpected', {
+    child: child.firstName,
+  });
   const reason = decision?.reason && t('calendar.reason', { reason: decision.reason });
-  if (mark !== 'pending') {
-    return [t(`calendar.mark.${mark}`), reason, !decision.mine && t('calendar.byOtherGuardian')];
+
+  switch (mark) {
+    case 'scheduled':
+      return [t('calendar.expected')];
+    case 'cancelled':
+      return [t('calendar.mark.cancelled')];
+    case 'failed':
+      return [t('calendar.mark.failed'), (isSkipped || childStatus === 'expected') && whatStands];
+    case 'pending':
+      return [
+        t(`calendar.pending.${pendingChange}`),
+        (pendingChange === 'skipped') !== isSkipped && whatStands,
+        t('calendar.pending.waiting'),
+        reason,
+      ];
+    default:
+      return [t(`calendar.mark.${mark}`), reason, !decision.mine && t('calendar.byOtherGuardian')];
   }
-  const changesPlan = (pendingChange === 'skipped') !== (ride.childStatus === 'skipped');
-  return [
-    t(`calendar.pending.${pendingChange}`),
-    changesPlan && t(expectationKey(ride), { child: child.firstName }),
-    t('calendar.pending.waiting'),
-    reason,
-  ];
 };
 
 /** What has been decided for a ride, and Undo while that can still change. */
 const DecisionStatus = ({ ride, child, isOpen }) => {
   const { t } = useTranslation();
-  // A failed change has its own banner; this line says what stands.
-  const mark = markOf({ ...ride, failedChange: null });
+  const mark = markOf(ride);
   const [headline, ...details] = describe(ride, mark, child, t).filter(Boolean);
   useAnnouncement(headline);
   if (mark === 'scheduled' && !isOpen) return null;

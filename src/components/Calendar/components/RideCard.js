@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import CutoffNote from './CutoffNote.js';
 import DecisionStatus from './DecisionStatus.js';
-import FailedChange from './FailedChange.js';
 import { isDecisionOpen } from '../../../../rules/cutoff.js';
 import { decideRide } from '../../../state/actions/decisions.js';
 import { useNow } from '../../../state/clock.js';
@@ -46,7 +45,6 @@ const RideCard = ({ ride, child, onSkip }) => {
           style={styles.details}
         />
       </View>
-      {ride.failedChange && <FailedChange ride={ride} child={child} />}
       <DecisionStatus ride={ride} child={child} isOpen={isOpen} />
       <ButtonRow>
         <Button

@@ -10,7 +10,7 @@ import { isDecisionOpen } from '../../../../rules/cutoff.js';
 import { REASON_MAX_LENGTH, textLength } from '../../../../rules/limits.js';
 import { decideRide } from '../../../state/actions/decisions.js';
 import { useNow } from '../../../state/clock.js';
-import { colors, radius, sizes, space, type } from '../../../styles/theme.js';
+import { colors, layout, sizes, space, type } from '../../../styles/theme.js';
 import AppText from '../../shared/AppText.js';
 import Button from '../../shared/Button.js';
 import ButtonRow from '../../shared/ButtonRow.js';
@@ -34,7 +34,7 @@ const SkipForm = ({ ride, form, style }) => {
     sheet.forceClose();
   };
   const skip = form.handleSubmit(({ reason }) => {
-    decideRide(ride.id, 'skipped', reason.trim() || undefined);
+    decideRide(ride.id, 'skipped', reason);
     close();
   });
 
@@ -75,12 +75,10 @@ const styles = StyleSheet.create({
   form: { gap: space.sm, padding: space.lg },
   input: {
     ...type.body,
+    ...layout.field,
     minHeight: 2 * sizes.target,
     maxHeight: 3 * sizes.target,
-    padding: space.md,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    borderRadius: radius.md,
+    paddingVertical: space.md,
     color: colors.text,
     textAlignVertical: 'top',
   },

@@ -23,7 +23,6 @@ const AttachedRide = ({ rideId }) => {
   const isGone = useAtomValue(rideStatusAtom(rideId)) === 'gone';
   const now = useNow();
 
-  // The server refuses a message about a ride that was removed.
   useEffect(() => {
     if (isGone) detach();
     else loadRide(rideId);

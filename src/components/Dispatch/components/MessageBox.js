@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { MESSAGE_MAX_LENGTH, textLength } from '../../../../rules/limits.js';
-import { colors, radius, sizes, space, type } from '../../../styles/theme.js';
-import Icon from '../../shared/Icon.js';
+import { colors, sizes, space, type } from '../../../styles/theme.js';
+import IconButton from '../../shared/IconButton.js';
 import LengthCounter from '../../shared/LengthCounter.js';
-import Touchable from '../../shared/Touchable.js';
 
 const COUNT_FROM = 900;
 const MAX_HEIGHT = 132;
@@ -33,13 +32,13 @@ const MessageBox = ({ ref, text, onChangeText, onSend, style }) => {
           onChangeText={onChangeText}
           style={[styles.input, isTooLong && styles.tooLong]}
         />
-        <Touchable
-          aria-label={t('dispatch.composer.send')}
+        <IconButton
+          icon="send"
+          label={t('dispatch.composer.send')}
           disabled={!canSend}
           onPress={onSend}
-          style={[styles.send, canSend && styles.ready]}>
-          <Icon name="send" color={canSend ? colors.text : colors.outline} />
-        </Touchable>
+          style={canSend ? styles.ready : styles.idle}
+        />
       </View>
     </View>
   );
@@ -71,14 +70,7 @@ const styles = StyleSheet.create({
     color: colors.text,
   },
   tooLong: { borderColor: colors.danger },
-  send: {
-    width: sizes.target,
-    height: sizes.target,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.pill,
-    backgroundColor: colors.disabled,
-  },
+  idle: { backgroundColor: colors.disabled },
   ready: { backgroundColor: colors.gold },
 });
 

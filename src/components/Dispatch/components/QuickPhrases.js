@@ -1,9 +1,10 @@
 import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { space } from '../../../styles/theme.js';
 import Chip from '../../shared/Chip.js';
+import ChipRow from '../../shared/ChipRow.js';
 
 const PHRASES = ['late', 'noBus', 'leftBehind'];
 
@@ -12,18 +13,15 @@ const QuickPhrases = ({ onPick }) => {
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
   return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      style={styles.strip}
-      contentContainerStyle={styles.phrases}>
-      {PHRASES.map((key) => t(`dispatch.composer.phrases.${key}`)).map((phrase) => (
-        <View key={phrase} style={{ maxWidth: width - 2 * space.xxl }}>
-          <Chip label={phrase} onPress={() => onPick(phrase)} />
-        </View>
-      ))}
-    </ScrollView>
+    <View style={styles.strip}>
+      <ChipRow>
+        {PHRASES.map((key) => t(`dispatch.composer.phrases.${key}`)).map((phrase) => (
+          <View key={phrase} style={{ maxWidth: width - 2 * space.xxl }}>
+            <Chip label={phrase} onPress={() => onPick(phrase)} />
+          </View>
+        ))}
+      </ChipRow>
+    </View>
   );
 };
 
@@ -31,12 +29,6 @@ QuickPhrases.propTypes = { onPick: PropTypes.func.isRequired };
 
 const styles = StyleSheet.create({
   strip: { marginHorizontal: -space.lg },
-  phrases: {
-    alignItems: 'center',
-    gap: space.sm,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.xs,
-  },
 });
 
 export default QuickPhrases;

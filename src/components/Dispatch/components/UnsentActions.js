@@ -9,13 +9,12 @@ import ButtonRow from '../../shared/ButtonRow.js';
 import { messageShape } from '../messageShape.js';
 
 /** Why a message has not gone, and the parent's choices. */
-const UnsentActions = ({ message: { id, delivery, error } }) => {
+const UnsentActions = ({ message: { id, delivery } }) => {
   const { t } = useTranslation();
-  const isRideGone = error === 'not_found';
   return (
     <>
       <AppText variant="small" style={styles.reason}>
-        {t(`dispatch.unsent.${isRideGone ? 'rideGone' : delivery}`)}
+        {t(`dispatch.unsent.${delivery}`)}
       </AppText>
       <ButtonRow style={styles.buttons}>
         <DeleteButton onDelete={() => deleteMessage(id)} />
@@ -24,13 +23,12 @@ const UnsentActions = ({ message: { id, delivery, error } }) => {
           label={t('dispatch.unsent.edit')}
           onPress={() => editMessage(id)}
         />
-        {!isRideGone && (
-          <Button
-            kind="dark"
-            label={t(delivery === 'held' ? 'dispatch.unsent.send' : 'dispatch.unsent.retry')}
-            onPress={() => retryMessage(id)}
-          />
-        )}
+
+        <Button
+          kind="dark"
+          label={t(delivery === 'held' ? 'dispatch.unsent.send' : 'dispatch.unsent.retry')}
+          onPress={() => retryMessage(id)}
+        />
       </ButtonRow>
     </>
   );
