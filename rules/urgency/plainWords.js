@@ -10,6 +10,8 @@ const JOINED = [
   [/ (they)re(?= )/g, ' $1 are'],
   [/ some (one|body)(?= )/g, ' someone'],
   [/ no (one|body)(?= )/g, ' nobody'],
+  [/ y o(?= )/g, ' yo'],
+  [/ bus \d{1,3}(?= )/g, ' bus'],
   [/ epi pen/g, ' epipen'],
   [/ 9 1 1(?= )/g, ' 911'],
 ];

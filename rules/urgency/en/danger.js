@@ -1,5 +1,5 @@
 import { BREAK } from '../pattern.js';
-import { BUS, CHILD, HIS, ISNT, STRANGER, THEN, WHO, WHOM } from './words.js';
+import { BUS, CAR, CHILD, HIS, ISNT, STRANGER, THEN, WHO, WHOM } from './words.js';
 
 const PLEA =
   '(please|someone|anyone|omg|oh|my|god|now|hurry|quick|asap|urgent|me|us|help|i|we|need|needs)';
@@ -13,23 +13,27 @@ export default {
     `(hit|struck|slammed into|smashed into|ran into|plowed into|rammed) (the|a|our|${HIS}|my \\w+)( school)? ${BUS}(?! stop )`,
     `(stuck|stalled|stopped|broke down) on ~ tracks|brakes ~ (failed|went out|${ISNT} working)|no brakes`,
     `water ~ (coming|rising|pouring|filling) ~ ${BUS}|${BUS} ~ (flood ?waters?|flooding|filling with water)|swept away|tornado (hit|is|coming)|(tree|power line|wires?) ~ (fell|down) on`,
+    `(smashed|slammed|plowed|rammed|crashed) into|(${CAR}|${BUS}|someone) (just )?(ran|drove|backed|slid) into|${CAR} (just )?hit (them|us|it|the)`,
+    `(through|into|hit|over) (the|a) (guard ?rail|barrier|median|fence|wall|pole|tree|building|house)|${BUS} ~ (sliding|rolling (down|back\\w*|away)|out of control|tipping)|(flipped|tipped) over`,
   ],
   fire: [
     `(fire|flames?|ablaze|smoke|burning|explosion|exploded|exploding|blew up|fumes)`,
     `(${BUS}|engine|hood|it) (is|was|started) smoking|(smells?|smelling)( like| of)? (gas|fuel)|(gas|fuel) (leak|is leaking)|leaking (gas|fuel)`,
   ],
   violence: [
-    `(guns?|handgun|pistol|rifle|shotgun|firearm|weapons?|knife|knives|machete|switchblade|box ?cutter|taser|armed|bomb|bullets?)`,
+    `(guns?|handgun|pistol|rifle|shotgun|firearm|weapons?|knife|knives|machete|blade|razor|switchblade|box ?cutter|taser|armed|bomb|bullets?)`,
     `(gun ?shots?|gunfire|gunman|shooter|shooting|shootout|shots fired|drive by shooting|stabbed|stabbing|lock ?down|pepper sprayed)`,
     `(got|been|was|were|is|being|someone|they|he) shot(?! (me|you|up|down) )|(heard|hear|hearing) shots|shot (at|${WHOM})|(shoot|stab|kill|hurt|murder|strangle) (${WHOM}|everyone|everybody|someone|people|us all|(him|her|them)sel\\w+|up the)`,
     `(suicide|suicidal|self harm\\w*|wants? to die|end ${HIS} life|cutting (him|her)self|killed|murdered)`,
     `(beating|beat|beaten|beats) (up|on|${WHOM} up)|(being|getting|got|was|been) (beat|beaten|jumped|attacked|punched|kicked(?! off )|abused|threatened)`,
-    `(beating|punching|punched|kicking|hitting|slapped|slapping|attacking|attacked|jumped|stomping|hurting|threatening|threatened|abusing) ${WHOM}`,
+    `(beating|punching|punched|kicking|hitting|slapped|slapping|attacking|attacked|jumped|jumping|stomping|stomped|whipping|molesting|burning|hurting|threatening|threatened|abusing) ${WHOM}`,
     `(driver|aide|monitor|${STRANGER}) ~ (hit|kicked|shoved|slammed|touched|touching|grabbed) ${WHOM}`,
     `(strangl\\w+|assault\\w*|groped|groping|sexually|private parts|privates|touch\\w+ ~ inappropriately|inappropriately touch\\w+|death threats?)`,
     `(big|huge|bad|violent|fist) fight|fight (broke out|on the ${BUS})|brawl`,
     `driver ~ (drunk|intoxicated|wasted|stoned|high(?! school )|drinking(?! (coffee|water) )|on drugs|asleep|alcohol|liquor|beer|slurring)|drunk (${BUS} )?(driver|driving)|swerving|wrong side of the road`,
     `(forced|forcing|force|broke|breaking|break) (${HIS} way )?(onto|into|on) the ${BUS}|intruder`,
+    `(${STRANGER}) ~ (got on|boarded|climbed on|is on) ~ ~ ~ (wont|refus\\w+|scared|terrified|yelling|screaming|threat\\w+)|${CHILD} (are|is) (terrified|screaming|hiding)`,
+    `driver ~ (passed out|having a|not responding|reckless\\w*|out of control|driving (crazy|erratically))|road rage|(going to|gonna|threatened to|threatening to) (hurt|harm|jump|beat|shoot|stab|blow)`,
   ],
   cryForHelp: [
     `(emergency|ambulance|paramedics?|ems|emts?|911|sos|mayday|life or death|life threatening)`,
@@ -39,5 +43,6 @@ export default {
     `(${BREAK}|please) help ${WHOM}(?= ${BREAK} )`,
     `in (\\w+ )?danger|${WHO}( is| are)? (${ISNT} safe|unsafe|in (serious|big|real) trouble)|(scared|afraid|fear) for ${HIS} (life|lives|safety)`,
     `something (terrible|horrible|awful|bad|serious) (has )?happened|something is (very|really|seriously|terribly) wrong with (him|her|my ${CHILD})`,
+    `medical (help|attention|assistance)|${CHILD} in (trouble|distress)|${BREAK}( ${PLEA}){0,3} (urgent|hurry)( ${PLEA}){0,3}(?= ${BREAK} )|(very|extremely) urgent|(need|needs) help (right )?now|${WHO} needs help(?= ${BREAK} )`,
   ],
 };

@@ -2,7 +2,7 @@ import { BREAK } from '../pattern.js';
 import { CHILD, HIS, ISNT, THING } from './words.js';
 
 const SOFTWARE =
-  '(app|apps|application|phone|iphone|tablet|map|screen|site|website|page|computer|system|server|tracker|gps|update|calendar)';
+  '(app|apps|application|phone|iphone|tablet|map|screen|site|website|page|computer|system|server|tracker|laptop|gps|update|calendar)';
 const LONG_AGO =
   '(yesterday|last (night|week|weekend|month|year|summer|spring|fall|winter|time|\\w+day)|(over|on|this past) the weekend|\\w+ ago|as a baby)';
 const NOT_A_CHILD = `(?!(${CHILD}|he|she|and|but|friend) )[a-z]+`;
@@ -23,7 +23,7 @@ export default [
   `(trapped|stranded) (in|at) (traffic|work|a meeting)`,
   `${SOFTWARE}( (?!(bus|says|said|shows|and|that) )[a-z]+){0,2} (crash|crashed|crashes|(is )?dead|(is )?dying|(is |was )?unresponsive|blew up)`,
   `(crash|crashed|crashes) (the|my) ${SOFTWARE}|it (crashes|crashed (when|again|after|twice|on me))|crash (report|course)|crashed (on the couch|early|at (a|his|her|grandmas))`,
-  `(by|on) accident|(potty|bathroom|toilet|pee|little) accident|accident (report|form|insurance|in ${HIS} pants)`,
+  `(by|on) accident|(it|that) was (just )?an accident|(potty|bathroom|toilet|pee|little) accident|accident (report|form|insurance|in ${HIS} pants)`,
   `had an accident ~ ~ (pants|clothes|change|wet)|(nervous|total|emotional) wreck|train wreck`,
   `(traffic|stuck|late|delayed|detour|backed up|behind) ~ (because of|due to|from|behind|by) (a|an|the)( \\w+)? (accident|crash|wreck)`,
   `(hit|hits|struck) (a |the |every |some )?(pothole|potholes|bump|bumps|curb|red lights?|snooze|mailbox|trash cans?|snag)`,
@@ -33,7 +33,7 @@ export default [
   `fire (station|house|hall|hydrant|lane|truck|alarm test|prevention|road|ants?)|(camp|bon|wild) fire|(by|near|at|from|to) the fire department|fire (the|that|this|him|her)`,
   `(cigarette|cigar|vape|weed|second ?hand|wildfire) smoke|(to|not|doesnt|dont|they|drivers?|kids) smoke|smells? (like|of) smoke (when|after|every)|smoke (break|detector|free)|burning (up|question)`,
   `(${ISNT}|no|non|nothing)( an| a| really an| any)? (emergency|life threatening)`,
-  `emergency (contacts?|forms?|cards?|numbers?|phone|info|information|plans?|procedures?|policy|exits?|kit|list|pickup|closures?|closing|dismissal|alerts?|meeting|dental|dentist|service)`,
+  `emergency (contacts?|forms?|cards?|numbers?|phone|info|information|plans?|procedures?|policy|exits?|kit|list|pickup|closures?|closing|evacuation|route|bus|stop|only|use|dismissal|alerts?|meeting|dental|dentist|service)`,
   `(family|work|dental|plumbing|snow|weather) emergency|(for|in) (an )?(emergency|emergencies)(?= ${BREAK} )`,
   `(at|is|to|bus|route|room|apt|unit|in|number) 911|911 (\\w+ ){1,2}(st|street|ave|avenue|rd|road|dr|drive|lane|ln|blvd|way|court|ct)|\\d{3} 911|911 \\d{4}`,
 
@@ -50,10 +50,12 @@ export default [
   // Other senses of the word
   `blood (tests?|work|draw|drive|type|pressure|donation|drawn|sugar (check|monitor|kit|meter))|(give|giving|donate|donating) blood|blood boil`,
   `feelings (are|were|got|was) hurt|(wont|wouldnt|doesnt|didnt|not|never|cant) (hurt|kill) \\w+|poison (ivy|oak)`,
-  `(water|nerf|toy|glue|squirt|bubble|staple|top) guns?|(jump|jumped|jumping) the gun|(butter|plastic) knife|(bath|the|photo) bomb(?= ${BREAK} )|bullet points?`,
-  `(flu|covid|allergy|screen|long|big) shot|(trouble|photo) shooting|shooting (for|hoops|practice|you|an?)|(going to|gonna|will) kill me|killed (it|the battery|my)`,
+  `(water|nerf|toy|glue|squirt|bubble|staple|top) guns?|(jump|jumped|jumping) the gun|(butter|plastic|cake) knife|razor scooter|(bath|the|photo) bomb(?= ${BREAK} )|bullet points?`,
+  `(flu|covid|allergy|screen|long|big) shot|(trouble|photo) shooting|shooting (range|star|for|hoops|practice|you|an?)|(going to|gonna|will) kill me|killed (it|the battery|my)`,
   `(blew|blowing) up (my|your|at)|${THING} (ran|running|run) (off|over)|(meeting|practice|appointment|class|lesson|game) (ran|run) over`,
   `(wont|didnt|cant|couldnt) wake (him |her )?up (in|on) time|head on (over|out|down|home)|(choked|choking) up|drowning in`,
   `(can|may|allowed to|ok to|okay to|fine to|permission to|old enough to)( \\w+){0,4} (alone|by (him|her)self)`,
+  `${SOFTWARE}( is| keeps)? (wont|doesnt|${ISNT}|stopped) (respond|responding)|(${THING}|dispatch|office|you|nobody)( is| are)? ${ISNT} responding`,
+  `${THING} ~ (lying|laying|dropped|fell|caught|stuck) (in|on|to) the`,
   `(thanks|thank you|thx) ~ help|(ask|asked|asking|to) (for|get) help with`,
 ];

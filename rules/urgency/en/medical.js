@@ -18,6 +18,7 @@ export default {
     `(asthma|heart|panic|anxiety) attack|cardiac|(a|heat) stroke|heatstroke|hypothermi\\w+|frostbite`,
     `chest (pains?|hurts|is (tight|hurting))|(no|${CANT} (feel|find) a) (pulse|heartbeat)|heart stopped`,
     `needs? (${HIS}|an|the) (inhaler|insulin|oxygen) ~ (now|asap|immediately|fast|quick)|inhaler ${ISNT} (working|helping)`,
+    `(chest|throat) (feels|is getting) tight|${CANT} stop coughing|(needs?|gasping for|no) air(?! condition\\w+ )|asthma ~ (bad|flar\\w+|acting up)|clutching ${HIS} (chest|throat)`,
   ],
   unconscious: [
     `(unconscious|unresponsive|fainted|fainting|collapsed|collapsing|lifeless|comatose|coma|slumped)`,
@@ -27,6 +28,9 @@ export default {
     `(he|she|${CHILD}|driver)( is)? (${ISNT}|stopped|wont) (moving|move${THEN}|responding(?! to ))`,
     `(went|gone|is|going) limp|${WHO} (is|might be|may be|could be) (dying(?! to )|dead)|(going to|gonna|could|might) die`,
     `(sugar|glucose) ~ (low|crash\\w*|dropp\\w+|tanking|high|[2-5]\\d)|low (blood )?sugar|diabetic (shock|emergency|episode)|hypoglyc\\w+`,
+    `(wont|doesnt|${ISNT}|stopped) (respond|responding)(?! to (my|me|messages|emails|texts) )|barely (awake|conscious|responding|moving)|${CANT} (stay|keep (him|her)) awake`,
+    `(${ISNT}|wont|${CANT}) (getting up|get back up)|(lying|laying|down|dropped|fell) (in|on|to) the (road|street|floor|ground|aisle)|${WHO} ~ (not|isnt) (moving|awake)${THEN}`,
+    `(dexcom|monitor|cgm|meter|diabetic|diabetes) ~ ~ (low|dropping|shaky|confused|dizzy)|(slurring|disoriented|delirious|incoherent)`,
   ],
   allergy: [
     `anaph[yi]l\\w+|(allergic|allergy|bad|severe|having a) (reaction|attack|shock)|(in|into) shock`,
@@ -38,6 +42,7 @@ export default {
   seizure: [
     `(seizures?|seizing|convuls\\w+|epileptic (fit|attack|episode)|having an? (fit|episode)|is fitting)`,
     `(foaming|frothing)|eyes ~ (rolled|rolling)|(shaking|jerking|twitching) (uncontrollably|violently|all over|on the (floor|ground))|wont stop (shaking|vomiting|throwing up)`,
+    `(been|started|is|keeps) (shaking|jerking|twitching|fitting)|(went|going|gone) (stiff|rigid)|grand mal`,
   ],
   injury: [
     `(bleeding|bleeds|bled|blood|gushing|gash|concussion|injured|injuries|wounded|paralyzed|fractured|electrocuted|impaled)`,
@@ -53,11 +58,15 @@ export default {
     `(dogs?|pit ?bull|coyote|snake|bear) ~ (attack\\w*|bit|biting|mauled|mauling)|(bit|bitten|mauled) by`,
     `(screaming|crying) in pain|(severe|lot of|so much|terrible) pain|(badly|got|is) (burned|burnt)`,
     `(rushed|rushing|airlifted|being taken) ~ (hospital|er|emergency room)`,
+    `under(neath)? (the|a) (wheels?|tires?|${CAR}|${BUS}(?! (seat|shelter) ))|(head|lip|face|chin|leg|arm) (is|was|got) (split|cracked|cut|busted|smashed)`,
+    `(just|been|got) (got )?(hit|struck|run over)${THEN}|(caught|stuck|slammed|shut|closed) (in|on) ~ door|door (closed|shut|slammed) on`,
+    `(bad|nasty|hard) fall|fell (really |very )?(hard|badly)|needs? (stitches|a doctor now|(to go to )?(the|a) (hospital|er))`,
   ],
   overdose: [
     `(overdos\\w+|od|oded|oding|narcan|naloxone|poison|poisoned|drugged|fentanyl|carbon monoxide)`,
     `(swallowed|ingested)|(drank|drinking|ate|inhaled) ~ (bleach|chemicals?|cleaner|antifreeze|sanitizer|battery|batteries|magnets?|alcohol|vodka)`,
     `(took|taken|ate|eaten|gave (him|her|${NAME})) (some|a|an|too many|too much|all|someone|\\d+|unknown|the wrong) ~ ${DRUG}`,
     `(took|ate) ${DRUG} (${BREAK}|on|from|and)`,
+    `(took|ate|drank|smoked|vaped|given) something ~ ~ ~ (sick|dizzy|weird|strange|awake|vomiting|throwing|acting|sleepy)|(weed|thc|pot|marijuana|cannabis) (gummy|gummies|brownies?|candy|edibles?|cookies?)`,
   ],
 };

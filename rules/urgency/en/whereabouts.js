@@ -1,5 +1,5 @@
 import { BREAK } from '../pattern.js';
-import { BUS, CANT, CAR, CHILD, ISNT, MY_CHILD, NAME, STRANGER, THEN, WHO, WHOM } from './words.js';
+import { BUS, CANT, CAR, CHILD, HIS, ISNT, MY_CHILD, NAME, STRANGER, THEN, WHO, WHOM } from './words.js';
 
 const NEVER = '(never|didnt|hasnt|havent|has yet to|didnt ever|never even)';
 const OBJECT =
@@ -28,11 +28,22 @@ export default {
     `${WHO}( is| was)? ${ISNT} (on it|there${THEN}|on the ${BUS}(?! (today|tomorrow|this|list|roster) ))`,
     `(but|and|says|said) (he|she|they|${MY_CHILD}|${NAME})( is| are| was)? ${ISNT} (here|home|there|at (the |our )?(school|home|stop)|in (class|school))`,
     `${BUS} (came|arrived|showed up|pulled up) ~ (without|no) ${WHOM}`,
-    `${WHO}( is| are| got| has| have| just)? (lost${THEN}|gone(?= ${BREAK} )|disappeared|vanished)`,
+    `${WHO}( is| are| got| has| have| just)? (lost(?! (a|the|my|it) )${THEN}|gone(?= ${BREAK} )|disappeared|vanished)`,
     `(you|they|i|we|driver|school)( guys| have)? lost ${WHOM}`,
     `(wandered|wandering|ran|run|running) (off|away)(?! (the|with) )`,
     `(ran|running|walking|wandered|bolted) (into|in|onto|along|down) (the )?(traffic|woods|highway|freeway)`,
     `(off|dropped|left) ~ wrong (stop|place|address|house|street|school)`,
+    `(everyone|everybody|(other|the) ${CHILD}|${HIS} (brother|sister|friends?)) ~ (got|came) off ~ (but|except|without|didnt|not)`,
+    `${BUS} ~ (left|came|went|passed|gone|empty) ~ (and|but|with) no (${CHILD}|${NAME}(?= ${BREAK} ))|${BUS} (was|came|came back|arrived) empty`,
+    `(never|didnt|hasnt|havent) (saw|see|seen) (him|her${THEN}|her (get|board)|${MY_CHILD})|${NEVER} (got|get) out`,
+    `${WHO} (shouldve|should have|was supposed to|were supposed to) (been|be|gotten|arrived?) ~ ~ (ago|by now|and|but)`,
+    `${WHO}( is| are| was)? (${ISNT}|not) (at|in) (the |our )?(school|class|daycare|home|stop|aftercare)(?! (today|tomorrow|this|yet|so|on|until|because) )|${WHO}( is| are)? ${ISNT} home${THEN}`,
+    `(marked|says|said|reported) ~ absent ~ ~ (but|got on|put (him|her) on)|(got on|put (him|her) on) ~ ~ ~ absent`,
+    `(who|whom) (did you (give|release|hand)|picked up|took|has|got) ${WHOM}|who picked (him|her|them) up`,
+    `(havent|hasnt|not) heard from (him|her${THEN}|${MY_CHILD})|${CANT} (reach|get (a )?hold of) ${MY_CHILD}|what happened to ${MY_CHILD}`,
+    `(got|jumped|climbed|ran|slipped|went) out (of )?the (back|emergency|rear) (door|exit)|${WHO} (just )?(bolted|eloped|escaped|took off running)`,
+    `(looking|searching) for ${MY_CHILD}|(do you|does anyone|does the driver|who) (have|has) ${MY_CHILD}|is (he|she|${MY_CHILD}) still on the ${BUS}`,
+    `(hours?|dark) ~ ~ (still )?no (${CHILD}|sign)|still no ${CHILD}|${NEVER} (came|come|made it) home(?= ${BREAK} )`,
   ],
   abduction: [
     `(kidnap\\w*|abduct\\w*|traffick\\w*|hijack\\w*|hostages?|molest\\w*|raped?|pedophile)`,
@@ -48,6 +59,11 @@ export default {
     `(suspicious|creepy|strange) (${STRANGER}|${CAR})`,
     `(took|taken|taking|picked|has) ~ ~ (restraining order|protective order|(no|doesnt have|without) (custody|permission|my permission)|${ISNT} (allowed|supposed) to)`,
     `(exposing|exposed) (himself|themselves)|flashing ${WHOM}`,
+    `(drove|driving|sped|took|ran|walked|made) (off|away) with ${WHOM}`,
+    `${STRANGER} ~ ~ (put|putting|threw|loaded|got) ~ (in|into) (his|her|a|an|their|the)( \\w+)? (${CAR}|trunk)`,
+    `(offering|offered|offers) ~ (rides?|candy|money)|(asking|asked|telling|told) ~ to (get in|come with|go with) (his|him|a|the car)`,
+    `${STRANGER} ~ (watching|staring at|approached|approaching|lurking|hanging around|bothering|harassing)`,
+    `(took|taken|taking|grabbed) ${WHOM} (against|by force|screaming|kicking)`,
   ],
   leftAlone: [
     `${WHO} (was|were|got|is|has been|been|is still) (left|forgotten|abandoned) (on|in|inside|alone|by (him|her)self|outside)`,
@@ -57,7 +73,11 @@ export default {
     `(trapped|pinned|stranded|abandoned)`,
     `(still|asleep|sleeping|alone) (on|in|inside) ~ ${BUS} ~ (depot|yard|garage|barn|lot|parked|alone|empty)`,
     `(alone|asleep|sleeping) (on|in|inside) (the|an|a) (empty|parked|locked) ${BUS}`,
-    `(is|are|all|left|outside|there|standing|crying|off) (alone|by (him|her)self|by themselves) (on|in|at|outside|and|with|${BREAK})`,
+    `(is|are|all|left|outside|there|standing|crying|off) (alone|by (him|her)self|by themselves) (on|in(?! the seat )|at|outside|and|with|${BREAK})`,
     `(dropped|left|let) ~ ~ (side of the (road|highway)|middle of nowhere|(no|without an|without any) adults?|nobody there)`,
+    `(alone|by (him|her)self|only one) (on|in|inside) the ${BUS}|(inside|in|on) the ${BUS} ~ ~ (driver (is gone|left)|doors? (is|are) locked|parked|nobody (is )?(there|around|else))`,
+    `${WHO}( is| are| got| was)? locked (in|inside)|${CANT} get (out of|off) the ${BUS}|fell asleep on the ${BUS} ~ ~ (nobody|depot|yard|still|never)`,
+    `(dropped|left|let|kicked|put) ~ ~ (empty (house|lot|school|building)|miles (from|away)|on the (highway|freeway|interstate)|in the (snow|cold|dark|storm))`,
+    `${WHO}( is| are)? (wandering|lost and)|found ~ ~ (alone|wandering)`,
   ],
 };

@@ -7,7 +7,7 @@ export const THING = oneOf(`
   shoes? boots? glasses phone tablet ipad laptop chromebook headphones airpods charger watch keys?
   wallet money cards? pass badge id tag books? folder binder homework notebook pencils? case toys?
   ball umbrella instrument violin trumpet flute retainer stuff things? items? something anything
-  seat spot form slip note messages? button option calendar pickup address number photo picture
+  seat spot form slip note messages? button option calendar settings login link email text laptop pickup address number photo picture
 `);
 
 const CHILD_NOUN = oneOf(`
@@ -25,7 +25,7 @@ export const MY_CHILD = `(my|our|the|a|another|that|this|both)( [^ .,]+){0,3} ${
 export const THEN = `(?= (${BREAK}|${oneOf(`
   and but or so i im ive we he she they it is was has please help anywhere at in into on onto off
   from to by with near after since now right yet again away out up outside alone all just today this
-  what where why who how call can did do someone nobody omg oh the a my hard while when because
+  what where why who how call can did do someone nobody omg oh the a my hard for like crossing while when because
 `)}) )`;
 
 const NOT_A_NAME = oneOf(`

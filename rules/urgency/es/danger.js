@@ -2,7 +2,7 @@ import { BREAK } from '../pattern.js';
 import { BUS, CAR, STRANGER, WHOM } from './words.js';
 
 const PLEA =
-  '(por|favor|porfavor|porfa|xfavor|alguien|dios|mio|ay|ya|rapido|urgente|necesito|necesitamos|ayuda)';
+  '(por|favor|porfavor|porfa|xfavor|alguien|dios|mio|ay|ya|rapido|urgente|necesito|necesitamos|ayuda|que|es)';
 
 export default {
   crash: [
@@ -11,7 +11,7 @@ export default {
     `(${CAR}) ~ (pego|golpeo|embistio|dio) al ${BUS}|le pegaron al ${BUS}|sin frenos|fallaron los frenos|(atorado|parado|detenido) en las vias|(entrando|metiendo) (el )?agua`,
   ],
   fire: [
-    `(fuego|incendi\\w+|llamas(?= (${BREAK}|en|del) )|en llamas|humo|humeando|lumbre|candela|quemando|quemandose|se quema|ardiendo|explosion|exploto)`,
+    `(fuego|incendi\\w+|(en|hay|veo|salen) llamas|humo|humeando|lumbre|candela|quemando|quemandose|se quema|ardiendo|explosion|exploto)`,
     `${BUS} se (quemo|prendio)|se (quemo|prendio) el ${BUS}|(huele|olor) a (gas|gasolina|quemado)|fuga de (gas|gasolina)`,
   ],
   violence: [
@@ -28,5 +28,6 @@ export default {
     `(manden|mande|envien|pidan|pidiendo|pide) (ayuda|socorro)|ayuda (urgente|ya|rapido|ayuda)|${BREAK} socorro (mi|se|por|el)`,
     `(llamen|llame|llamar|llama|llamando|hablen|manden|avisen) (a la|a los|al|la|una|a una) (policia|bomberos|patrulla|112)`,
     `algo (malo|terrible|grave|horrible) (le )?(paso|ha pasado)|paso algo (malo|terrible|grave|horrible)`,
+    `${BREAK}( ${PLEA}){0,3} urgente( ${PLEA}){0,3}(?= ${BREAK} )|muy urgente|(ayuda|atencion) medica|(ayudenme|ayudennos) (mi|por|se|no)|(necesita|necesitan) ayuda(?= ${BREAK} )`,
   ],
 };

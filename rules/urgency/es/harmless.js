@@ -23,6 +23,7 @@ export default [
   // Drills, places, forms
   `(simulacros?|practica|alarma de prueba) (de|contra) \\w+|humo (de|del) (cigarro|cigarrillo|tabaco)|ardiendo en fiebre`,
   `(contactos?|numeros?|telefonos?|formularios?|forma|hoja|tarjeta|plan|salidas?|datos|informacion|lista|cita) (de|para) emergencias?|emergencia (familiar|en el trabajo|de trabajo|dental)`,
+  `(llamo|llamar|hago|hacer) en (una )?emergencia|fue (solo )?un accidente`,
   `no (es|hay|fue|se trata de) (una |ninguna )?emergencia|(maria|perpetuo) (del )?(auxilio|socorro)`,
 
   // What might happen, and what is long over

@@ -18,6 +18,7 @@ export default {
     `no (reacciona|despierta|vuelve en si)|no (l[oa] )?(puedo|podemos|pueden) despertar\\w*|(${CHILD}|chofer|y|cayo) no (se mueve|responde(?! (el|mis|los|al) ))`,
     `se (me |nos )?(muere|esta muriendo|va a morir)|esta (muert[oa]|muriendo|grave|muy grave)`,
     `(bajo|subio|bajon de|baja de) (el |la |mucho el )?(azucar|glucosa)|(azucar|glucosa) (muy )?(baj[oa]|alt[oa])|hipoglucemia`,
+    `no (abre los ojos|se levanta|contesta ni)|tirad[oa] en (el|la) (piso|suelo|calle|carretera)|(se puso|esta|se siente) muy mal|se (me )?(privo|descompenso)`,
   ],
   allergy: [
     `anafila\\w+|(reaccion|ataque|crisis|shock) (alergic[oa]|de alergia|grave|fuerte)`,
@@ -35,6 +36,7 @@ export default {
     `(se cayo|cayo|se tiro|empujaron) (del|debajo del|bajo el|de la|por la) (${BUS}|ventana)|no (se puede|puede) (mover|levantar|parar)\\w*|no siente (las|los)`,
     `(${CAR}|${BUS}) (le pego|golpeo|avento|arrastro) ${WHOM}|(le pego|l[oa] (golpeo|avento|arrastro)) (un|una|el) (${CAR}|${BUS})|paso por encima`,
     `(perro|vibora|serpiente) ~ (mordio|mordiendo|ataco|atacando)|(mordio|ataco) (un|una) (perro|vibora|serpiente)|(grita|gritando|llorando) de dolor`,
+    `(golpead[oa]s?|machuc\\w+|aplast\\w+|de encuentro)|no mueve (el|la|los|las)|debajo (del ${BUS}|de la llanta)|(llevan|llevaron|llevando|llevar\\w*) ~ (al hospital|a urgencias|a emergencias)|mucho dolor`,
   ],
   overdose: [
     `(sobredosis|envenen\\w+|veneno|intoxic\\w+|drogad[oa]|drogaron|fentanilo|se trago|ingirio)`,

@@ -20,6 +20,10 @@ export default {
     `${WHO} sigue sin (llegar|aparecer|volver|regresar)|por (ningun lado|ninguna parte)|(buscamos|busque|buscado) por todos lados`,
     `no (venia|estaba|iba|viene|esta) en el ${BUS}|${CHILD} no (venia|estaba|esta (aqui|en (la )?(casa|escuela|parada)))|(llego|paso|vino) sin (mi|el|la) ${CHILD}`,
     `(bajaron|dejaron|bajo|dejo) ~ (parada|lugar|direccion) (equivocad[oa]|incorrect[oa])|(salio|se fue) corriendo`,
+    `(bajaron|llegaron) ~ (menos|excepto|pero no)|${WHO} nada que (llega|aparece|regresa|baja)|no (l[oa]s?) (vio|vieron|ha visto|han visto|he visto|veo por)`,
+    `no (se|sabemos|saben) nada de ${NAME}|a quien (le |se l[oa] )?(entregaron|entrego|dieron)|quien (se llevo|recogio|tiene) ${WHOM}`,
+    `(buscando|buscamos|busco) ${WHOM}|me falta (mi|un|una|el|la) ${CHILD}|que le paso a mi ${CHILD}|tampoco esta(?= ${BREAK} )|${WHO} (ya )?(deberia|debia|debio|tenia que) (haber llegado|estar en|llegar)`,
+    `(no|nunca) (ha )?(llego|llegado|regreso|regresado|volvio|vuelto) a (la )?casa|${WHO} no esta(?= ${BREAK} )|(el )?${BUS} (llego|venia|paso) vacio`,
   ],
   abduction: [
     `(secuestr\\w+|rapt\\w+|rehen\\w*|violaron|violo|violacion|pedofilo)`,
@@ -30,6 +34,8 @@ export default {
     `(fue|subio|iba|va) ~ ~ (con|de) (un|una|unos) (desconocid|extran)\\w+|(fue|subio) ~ ~ con alguien que no|(subio|subieron|metieron) a (un|una) ${CAR}`,
     `(${STRANGER}|${CAR}) ~ (siguiendo|persiguiendo|sigue|persigue|siguio|acosando)|l[oa]s? (estan?|vienen?) (siguiendo|persiguiendo)|(${STRANGER}|${CAR}) sospechos[oa]`,
     `(llevo|llevaron|recogio) ~ ~ (sin (mi )?(permiso|autorizacion)|orden de (restriccion|alejamiento|proteccion)|no tiene (la )?custodia)|a la fuerza`,
+    `(${STRANGER}|${CAR}) ~ ~ (quiso|quiere|intento|trato de|tratando de|intentando) (subir|meter|llevar|agarrar|jalar)\\w*`,
+    `(ofreciendo|ofrecio|ofrece) ~ (dulces|dinero|raite|aventon|llevarl\\w+)|${STRANGER} ~ (vigilando|rondando|molestando|grabando|tomando fotos)|(jalo|jalaron|agarraron|subieron) ${WHOM}`,
   ],
   leftAlone: [
     `(dejaron|dejo|olvidaron|olvido|abandonaron|abandono) ${WHOM} (en|dentro|adentro|sol[oa]s?|solit[oa]s?|dormid[oa]|tirad[oa])`,
@@ -37,5 +43,6 @@ export default {
     `(encerrad|atrapad|abandonad|varad|prensad)[oa]s?`,
     `se quedo (dormid[oa] |sol[oa] )(en|dentro|adentro) ~ ${BUS}|${CHILD} se quedo (en|dentro|adentro) ~ ${BUS}`,
     `(esta|estan|anda|quedo) (sol|solit)[oa]s? (en|afuera|y)|sin (ningun |un )?adulto`,
+    `(sigue|esta|quedo) (adentro|dentro) del ${BUS}|no puede (salir|bajar|bajarse) del ${BUS}|(dejaron|bajaron|dejo) ~ ~ (carretera|autopista|medio de la nada|casa vacia|no habia nadie)`,
   ],
 };
