@@ -73,7 +73,10 @@ const BY_SOUND = new Map([
 ]);
 
 /** Real words that are one slip away from a key word. */
-const REAL_WORDS = words('cashed swallow selling smelling sweeping blending alerta polite');
+const REAL_WORDS = words(`
+  cashed crazed crass saved staved taped tapped cooking bedding swilling overdoes inured
+  alergia ahogado quemado racion chillo descosido legado zorro solen
+`);
 
 const EXACT = new Map([
   ...Object.entries(WRITTEN_AS).flatMap(([word, forms]) =>

@@ -7,7 +7,7 @@ const PLEA =
 export default {
   crash: [
     `(crash|crashed|crashes|accident|wreck|wrecked|collision|collided|overturned|rollover|pile ?up|t ?boned|rear ended|sideswiped|jackknifed|head on)`,
-    `${BUS} ~ (flipped|rolled over|rolled(?= ${BREAK} )|tipped|turned over|on its side|upside down|spun out|skidded|lost control|sinking|underwater)`,
+    `${BUS} ~ (flipped|rolled(?! (up|in|by|past|through) )|tipped|turned over|on it is side|upside down|spun out|skidded|lost control|sinking|underwater)`,
     `(in|into|down|off|over) (a|an|the) (ditch|river|lake|creek|canal|ravine|embankment|cliff)|(went|ran|slid|drove|veered|swerved|fell|skidded|gone) (off|over) (the|a) (road|highway|bridge)`,
     `(${BUS}|they|driver) (just |has |got |was |has been |just got )?(hit|struck|slammed into|smashed into|ran into|plowed into)(?! (some |heavy |a lot of )?(traffic|construction) )`,
     `(hit|struck|slammed into|smashed into|ran into|plowed into|rammed) (the|a|our|${HIS}|my \\w+)( school)? ${BUS}(?! stop )`,
@@ -28,12 +28,12 @@ export default {
     `(beating|beat|beaten|beats) (up|on|${WHOM} up)|(being|getting|got|was|been) (beat|beaten|jumped|attacked|punched|kicked(?! off )|abused|threatened)`,
     `(beating|punching|punched|kicking|hitting|slapped|slapping|attacking|attacked|jumped|jumping|stomping|stomped|whipping|molesting|burning|hurting|threatening|threatened|abusing) ${WHOM}`,
     `(driver|aide|monitor|${STRANGER}) ~ (hit|kicked|shoved|slammed|touched|touching|grabbed) ${WHOM}`,
-    `(strangl\\w+|assault\\w*|groped|groping|sexually|private parts|privates|touch\\w+ ~ inappropriately|inappropriately touch\\w+|death threats?)`,
+    `(attack|attacks|attacked|attacking|(choke|head) ?(hold|lock)|strangl\\w+|assault\\w*|groped|groping|sexually|private parts|privates|touch\\w+ ~ inappropriately|inappropriately touch\\w+|death threats?)`,
     `(big|huge|bad|violent|fist) fight|fight (broke out|on the ${BUS})|brawl`,
     `driver ~ (drunk|intoxicated|wasted|stoned|high(?! school )|drinking(?! (coffee|water) )|on drugs|asleep|alcohol|liquor|beer|slurring)|drunk (${BUS} )?(driver|driving)|swerving|wrong side of the road`,
     `(forced|forcing|force|broke|breaking|break) (${HIS} way )?(onto|into|on) the ${BUS}|intruder`,
     `(${STRANGER}) ~ (got on|boarded|climbed on|is on) ~ ~ ~ (wont|refus\\w+|scared|terrified|yelling|screaming|threat\\w+)|${CHILD} (are|is) (terrified|screaming|hiding)`,
-    `driver ~ (passed out|having a|not responding|reckless\\w*|out of control|driving (crazy|erratically))|road rage|(going to|gonna|threatened to|threatening to) (hurt|harm|jump|beat|shoot|stab|blow)`,
+    `driver ~ (having a|not responding|reckless\\w*|out of control|driving (crazy|erratically))|road rage|(going to|gonna|threatened to|threatening to) (hurt|harm|jump|beat|shoot|stab|blow)`,
   ],
   cryForHelp: [
     `(emergency|ambulance|paramedics?|ems|emts?|911|sos|mayday|life or death|life threatening)`,

@@ -14,10 +14,12 @@ export default [
   // Things, not children
   `${THING} (${GONE}|missing|disappeared|vanished)`,
   `(${HIS}|the)( ${NOT_A_CHILD}){1,2} ${GONE}`,
-  `lost (and|n) found|${THING} ${ISNT} (here|there)( yet)?`,
+  `lost (and|n) found|(?!bus )${THING} (never|didnt) (came|come|made it|make it) home|${THING} ${ISNT} (here|there)( yet)?`,
   `(on|in|from) (the|my|your) (app|list|roster|account|calendar) ~ missing`,
   `(cant|couldnt) find ~ ~ (on|in) (the|my|your|this) (app|list|roster|account|calendar|schedule|dropdown)`,
   `(late|cancelled|canceled|delayed|sick|skip\\w*) ~ ~ (so|because) ~ (${ISNT} on the bus|didnt (go|get|make it) to school)`,
+
+  `(wasnt|isnt|not) on the bus (because|since|cause) (i|we|my|his|her)`,
 
   // Software and slips
   `(trapped|stranded) (in|at) (traffic|work|a meeting)`,
@@ -52,10 +54,12 @@ export default [
   `feelings (are|were|got|was) hurt|(wont|wouldnt|doesnt|didnt|not|never|cant) (hurt|kill) \\w+|poison (ivy|oak)`,
   `(water|nerf|toy|glue|squirt|bubble|staple|top) guns?|(jump|jumped|jumping) the gun|(butter|plastic|cake) knife|razor scooter|(bath|the|photo) bomb(?= ${BREAK} )|bullet points?`,
   `(flu|covid|allergy|screen|long|big) shot|(trouble|photo) shooting|shooting (range|star|for|hoops|practice|you|an?)|(going to|gonna|will) kill me|killed (it|the battery|my)`,
-  `(blew|blowing) up (my|your|at)|${THING} (ran|running|run) (off|over)|(meeting|practice|appointment|class|lesson|game) (ran|run) over`,
+  `(blew|blowing) up (my|your|at)|(meeting|practice|appointment|class|lesson|game) (ran|run) over`,
   `(wont|didnt|cant|couldnt) wake (him |her )?up (in|on) time|head on (over|out|down|home)|(choked|choking) up|drowning in`,
   `(can|may|allowed to|ok to|okay to|fine to|permission to|old enough to)( \\w+){0,4} (alone|by (him|her)self)`,
   `${SOFTWARE}( is| keeps)? (wont|doesnt|${ISNT}|stopped) (respond|responding)|(${THING}|dispatch|office|you|nobody)( is| are)? ${ISNT} responding`,
-  `${THING} ~ (lying|laying|dropped|fell|caught|stuck) (in|on|to) the`,
+  `(?!bus )${THING}( is| was| got)? (lying|laying|dropped|fell|caught|stuck|under) ((in|on|to) )?the`,
+  `(nearly|almost|gave me|give me) ~ heart attack|${SOFTWARE} is on fire|breath of fresh air|(bad|out of|hold \\w+) breath|stranger (danger|things)`,
+  `wandering (if|whether|what|when|why|how|about|where|who)|(blow|blew|blown) ~ tire`,
   `(thanks|thank you|thx) ~ help|(ask|asked|asking|to) (for|get) help with`,
 ];

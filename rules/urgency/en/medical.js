@@ -9,9 +9,7 @@ const DRUG =
 
 export default {
   breathing: [
-    `(${CANT}|${ISNT}|wont|doesnt|stopped|stops|quit|barely|hardly|trouble|difficulty|problems?|struggling|hard|hard time|fighting|no longer)( to| even| really)? (breathe?|breathing)`,
-    `breathing (is )?(funny|weird|strange|shallow|hard|heavy|labored|fast|really|very|problems?|stopped)`,
-    `(short|shortness) of breath|${CANT} (catch ${HIS} breath|get (any |enough )?air|swallow)`,
+    `(breath|breathe|breathes|breathing|breathless)|${CANT} (get (any |enough )?air|swallow)`,
     `(choking|choked|chokes|gasping|wheezing|suffocat\\w+|drown\\w+|hyperventilating|cpr|heimlich)`,
     `(stuck|lodged|caught) in ${HIS} throat`,
     `(turning|turned|going|went|(lips|face|he|she) (is|are)|lips) (blue|purple|gr[ae]y)|blue lips`,
@@ -21,7 +19,7 @@ export default {
     `(chest|throat) (feels|is getting) tight|${CANT} stop coughing|(needs?|gasping for|no) air(?! condition\\w+ )|asthma ~ (bad|flar\\w+|acting up)|clutching ${HIS} (chest|throat)`,
   ],
   unconscious: [
-    `(unconscious|unresponsive|fainted|fainting|collapsed|collapsing|lifeless|comatose|coma|slumped)`,
+    `(unconscious|unresponsive|fainted|fainting|collapsed|collapsing|lifeless|comatose|(a|en) coma|slumped)`,
     `(passed|passing|pass|blacked|blacking|knocked) out(?! (the|some|a|candy|treats|flyers|forms|papers|snacks) )|out cold`,
     `(lost|losing|loses|in and out of) consciousness|${ISNT} (conscious|responsive|waking)`,
     `(wont|${CANT}) (wake|get (him|her) to wake)`,
@@ -53,7 +51,7 @@ export default {
     `(hit|struck|clipped|dragged) by (a|an|the)( \\w+)? (${CAR}|${BUS}|driver|lightning)|(ran|run|backed|drove) (${WHOM} )?over(?! (to|by|time) )`,
     `(${CAR}|${BUS}|driver) (just |has )?(hit|struck|dragged|is dragging) (${WHOM}|someone|a (person|pedestrian|cyclist))`,
     `${WHO} (just )?(got|was|has been|been) (hit${THEN}|dragged)|hit and run`,
-    `(fell|fallen|thrown|jumped|pushed( him| her)?) (out of|off|from|under|down) ~ (${BUS}|window|steps|stairs|door)`,
+    `(fell|fallen|thrown|jumped|pushed( him| her)?) (out of|off|from|under|down) ~ (${BUS}|window|steps|stairs|door)|(was|were|got) (thrown|ejected|flung)|(hit|through) the (window|windshield)`,
     `(${CANT}|wont) (move|feel) ${HIS} (legs?|arms?|neck|feet)|fell ~ ~ (${CANT}|wont|${ISNT}) (get up|getting up|stand|walk|move|moving)`,
     `(dogs?|pit ?bull|coyote|snake|bear) ~ (attack\\w*|bit|biting|mauled|mauling)|(bit|bitten|mauled) by`,
     `(screaming|crying) in pain|(severe|lot of|so much|terrible) pain|(badly|got|is) (burned|burnt)`,
@@ -65,7 +63,7 @@ export default {
   overdose: [
     `(overdos\\w+|od|oded|oding|narcan|naloxone|poison|poisoned|drugged|fentanyl|carbon monoxide)`,
     `(swallowed|ingested)|(drank|drinking|ate|inhaled) ~ (bleach|chemicals?|cleaner|antifreeze|sanitizer|battery|batteries|magnets?|alcohol|vodka)`,
-    `(took|taken|ate|eaten|gave (him|her|${NAME})) (some|a|an|too many|too much|all|someone|\\d+|unknown|the wrong) ~ ${DRUG}`,
+    `(took|taken|ate|eaten|gave (him|her|${NAME})) (some|a|an|(his|her|my) \\w+s|my|too many|too much|all|someone|\\d+|unknown|the wrong) ~ ${DRUG}`,
     `(took|ate) ${DRUG} (${BREAK}|on|from|and)`,
     `(took|ate|drank|smoked|vaped|given) something ~ ~ ~ (sick|dizzy|weird|strange|awake|vomiting|throwing|acting|sleepy)|(weed|thc|pot|marijuana|cannabis) (gummy|gummies|brownies?|candy|edibles?|cookies?)`,
   ],

@@ -1,5 +1,18 @@
 import { BREAK } from '../pattern.js';
-import { BUS, CANT, CAR, CHILD, HIS, ISNT, MY_CHILD, NAME, STRANGER, THEN, WHO, WHOM } from './words.js';
+import {
+  BUS,
+  CANT,
+  CAR,
+  CHILD,
+  HIS,
+  ISNT,
+  MY_CHILD,
+  NAME,
+  STRANGER,
+  THEN,
+  WHO,
+  WHOM,
+} from './words.js';
 
 const NEVER = '(never|didnt|hasnt|havent|has yet to|didnt ever|never even)';
 const OBJECT =
@@ -10,7 +23,7 @@ export default {
     `(is|are|went|gone|been|still|reported?|${CHILD}) missing(?! ${OBJECT} )${THEN}`,
     `(is|are|went|gone|been|still) missing (for|over|almost|\\d+)`,
     `(missing|lost|runaway) ${CHILD}`,
-    `(missing person|amber alert|unaccounted for|nowhere to be (found|seen)|no where to be found)`,
+    `(missing person|amber alert|unaccounted for|(is|are) no ?where(?! near )|no ?where to be (found|seen))`,
     `(${CANT}|havent been able to|nobody can|help me|help us|trying to) (find|locate) (${WHOM}|${NAME}${THEN})`,
     `(${CANT}|dont) see (him|her${THEN}|${MY_CHILD}) anywhere`,
     `where (the \\w+ |tf )?(is|are) (${MY_CHILD}|(he|she)|${NAME}(?= ${BREAK} ))`,
@@ -21,7 +34,7 @@ export default {
     `no (sign|trace) of (${WHOM}|${NAME}${THEN})`,
     `(looked|looking|searched|searching) (everywhere|all over)(?! for (his|the|it|her \\w\\w+) )`,
     `${NEVER} (got|get|gotten|came|come|step|stepped) off`,
-    `${WHO} (still |just )?${NEVER} (came|come|got|get|gotten|made it|make it|arrived?|returned?|showed up|show up|shown up|turned up|turn up|reach|reached)( back| to| at| in| into)? (home|school|class|daycare|aftercare|the house|the school)`,
+    `${WHO} (still |just )?${NEVER} (came|come|got|get|gotten|made it|make it|arrived?|returned?|showed up|show up|shown up|turned up|turn up|reach|reached)( back| to| at| in| into)? (home|here|there|school|class|daycare|aftercare|the house|the school)`,
     `${WHO} (still )?(never|hasnt|havent) (arrived|showed up|shown up|turned up|came back|come back|returned)`,
     `${WHO}( is| are)? still ${ISNT} (home|here|back)`,
     `${WHO}( is| are)? ${ISNT} (home|here|back) (yet|and|${BREAK})`,
@@ -43,11 +56,11 @@ export default {
     `(havent|hasnt|not) heard from (him|her${THEN}|${MY_CHILD})|${CANT} (reach|get (a )?hold of) ${MY_CHILD}|what happened to ${MY_CHILD}`,
     `(got|jumped|climbed|ran|slipped|went) out (of )?the (back|emergency|rear) (door|exit)|${WHO} (just )?(bolted|eloped|escaped|took off running)`,
     `(looking|searching) for ${MY_CHILD}|(do you|does anyone|does the driver|who) (have|has) ${MY_CHILD}|is (he|she|${MY_CHILD}) still on the ${BUS}`,
-    `(hours?|dark) ~ ~ (still )?no (${CHILD}|sign)|still no ${CHILD}|${NEVER} (came|come|made it) home(?= ${BREAK} )`,
+    `(hours?|dark) ~ ~ (still )?no (${CHILD}|sign)|still no (${CHILD}|(?!(word|answer|reply|response|update|news|luck|show|signal) )${NAME}(?= ${BREAK} ))|${NEVER} (came|come|made it) home(?= ${BREAK} )`,
   ],
   abduction: [
-    `(kidnap\\w*|abduct\\w*|traffick\\w*|hijack\\w*|hostages?|molest\\w*|raped?|pedophile)`,
-    `${STRANGER} ~ (took|taken|taking|grabbed|grabbing|snatched|dragged|dragging|pulled|pulling|forced|lured|luring|stole|drove off with|ran off with|walked off with|left with|carried) (${WHOM}|${NAME} (from|into|away|off))`,
+    `(strangers?|kidnap\\w*|abduct\\w*|traffick\\w*|hijack\\w*|hostages?|molest(ed|ing|er|ation)|raped?|pedophile)`,
+    `${STRANGER} ~ ~ (took|taken|taking|grabbed|grabbing|snatched|dragged|dragging|pulled|pulling|forced|lured|luring|stole|drove off with|ran off with|walked off with|left with|carried) (${WHOM}|${HIS} (arm|hand|wrist|hair)|${NAME} (from|into|away|off))`,
     `(stranger|someone|strange \\w+|unknown \\w+|random \\w+|wrong person) ~ (picked (him|her|them|${MY_CHILD}) up|picked up ${WHOM}|has ${WHOM})`,
     `(tried|trying|tries|attempted) to (take|grab|snatch|lure|steal|pull|pick up|get) (${WHOM} (in|into)|${WHOM}(?= ${BREAK} ))`,
     `${STRANGER} ~ (tried|trying|tries|attempted) to (take|grab|snatch|lure|steal|pull|pick|get) ${WHOM}`,
@@ -57,13 +70,14 @@ export default {
     `(pulled|forced|dragged|shoved|lured) ~ (in|into) ~ ${CAR}`,
     `(${STRANGER}|${CAR}) ~ (following|followed|chasing|chased|stalking|filming|taking pictures of) ${WHOM}`,
     `(suspicious|creepy|strange) (${STRANGER}|${CAR})`,
-    `(took|taken|taking|picked|has) ~ ~ (restraining order|protective order|(no|doesnt have|without) (custody|permission|my permission)|${ISNT} (allowed|supposed) to)`,
+    `(took|taken|taking|picked|has) ~ ~ ~ (restraining order|protective order|(no|doesnt have|without) (custody|permission|my permission)|${ISNT} (allowed(?! on )|supposed to))`,
     `(exposing|exposed) (himself|themselves)|flashing ${WHOM}`,
     `(drove|driving|sped|took|ran|walked|made) (off|away) with ${WHOM}`,
     `${STRANGER} ~ ~ (put|putting|threw|loaded|got) ~ (in|into) (his|her|a|an|their|the)( \\w+)? (${CAR}|trunk)`,
     `(offering|offered|offers) ~ (rides?|candy|money)|(asking|asked|telling|told) ~ to (get in|come with|go with) (his|him|a|the car)`,
     `${STRANGER} ~ (watching|staring at|approached|approaching|lurking|hanging around|bothering|harassing)`,
     `(took|taken|taking|grabbed) ${WHOM} (against|by force|screaming|kicking)`,
+    `(pull|pulled|pulling|drag|dragged|dragging) (him|her|them) away|(picked up|taken) by ~ (someone|unknown|wrong|random)|${WHO} (went|left|is) with someone`,
   ],
   leftAlone: [
     `${WHO} (was|were|got|is|has been|been|is still) (left|forgotten|abandoned) (on|in|inside|alone|by (him|her)self|outside)`,

@@ -7,7 +7,7 @@ const BONE =
 
 export default {
   breathing: [
-    `(no|apenas|ni) (esta |puede |pueden |podia |logra )?(respira|respiran|respirar|respirando)|(dejo de|cuesta|cuesta trabajo|para|sin) respirar|respira (mal|raro|muy|con dificultad)`,
+    `(respira|respiran|respirar|respirando|respiracion)|no puede tragar`,
     `(falta|sin|agarra|entra) (el |de )?aire(?! acondicionado )|(ahog|asfixi|atragant|sofoc)\\w+|se le atoro ~ ~ garganta`,
     `(puso|poniendo|pone|esta|labios|cara) (muy )?(morad[oa]s?|azul|azules)`,
     `(ataque|crisis) (de |al |del )?(asma|asmatic[oa]|corazon|cardiaco|panico|ansiedad)|infarto|paro (cardiaco|respiratorio)|derrame|golpe de calor|hipotermia`,
@@ -21,7 +21,7 @@ export default {
     `no (abre los ojos|se levanta|contesta ni)|tirad[oa] en (el|la) (piso|suelo|calle|carretera)|(se puso|esta|se siente) muy mal|se (me )?(privo|descompenso)`,
   ],
   allergy: [
-    `anafila\\w+|(reaccion|ataque|crisis|shock) (alergic[oa]|de alergia|grave|fuerte)`,
+    `anafila\\w+|(dio|dando) (una )?(alergia|reaccion)|(reaccion|ataque|crisis|shock) (alergic[oa]|de alergia|grave|fuerte)`,
     `(hinch|inflam|cerr|cierr)\\w+ ~ ${FACE}|${FACE} ~ (hinch|inflam|cerrad|cerrand)\\w+|se esta hinchando|(lleno|llena) de ronchas`,
     `(necesita|usar|usen|ponganle|pusieron|denle|usaron) ~ (epipen|epinefrina)|necesita ~ (inhalador|insulina) (ya|ahora|urgente)`,
     `(comio|pico|picaron|dieron) ~ ~ ~ alergic[oa]|alergic[oa] ~ ~ (comio|pico|picaron|dieron)`,

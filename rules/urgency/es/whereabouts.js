@@ -26,7 +26,7 @@ export default {
     `(no|nunca) (ha )?(llego|llegado|regreso|regresado|volvio|vuelto) a (la )?casa|${WHO} no esta(?= ${BREAK} )|(el )?${BUS} (llego|venia|paso) vacio`,
   ],
   abduction: [
-    `(secuestr\\w+|rapt\\w+|rehen\\w*|violaron|violo|violacion|pedofilo)`,
+    `(un|una|unos) desconocid[oa]s?|un extrano|(secuestr\\w+|rapt(o|ar|aron|ad[oa])|rehen\\w*|violaron|violo|violacion|pedofilo)`,
     `${STRANGER} ~ (se (l[oa]s? )?(llevo|llevaron|esta llevando|robo)${NO_OBJECT}|(l[oa]s? )?(agarro|jalo|subio|metio|recogio)${NO_OBJECT})`,
     `se (l[oa]s? )?(llevo|llevaron) (un|una|unos) (${STRANGER}|senor|senora)`,
     `(se|me) (robaron|llevaron|robo|quitaron) ${WHOM}(?! (a|al) )|se l[oa] (robaron|llevaron)(?! (a|al) )`,
