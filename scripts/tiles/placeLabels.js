@@ -93,8 +93,8 @@ export const placeLabels = (tiles, names) => {
         const [x, y] = ['x', 'y'].map((axis) =>
           Math.round((label[axis] * 2 ** z - square[axis]) * TILE_UNITS)
         );
-        const tile = (tiles[squareKey(square)] ??= {});
-        (tile.labels ??= []).push({ ...label, x, y });
+        const tile = tiles[squareKey(square)];
+        if (tile) (tile.labels ??= []).push({ ...label, x, y });
       }
     }
   }

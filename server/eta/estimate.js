@@ -17,5 +17,5 @@ export const estimateArrival = (plan, progress, stopId) => {
   if (metres > stop.lastMetres + PASSED_METRES) return { refusal: 'stop_passed' };
   const target = metres > stop.metres + PASSED_METRES ? stop.lastMetres : stop.metres;
   const planned = runningSeconds(plan, target) - runningSeconds(plan, metres);
-  return { seconds: Math.max(0, Math.round(planned * paceFactor(pace) * LEAN)) };
+  return { seconds: Math.max(0, Math.round(planned * paceFactor(plan, pace) * LEAN)) };
 };

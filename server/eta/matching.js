@@ -8,6 +8,7 @@ export const NOISE_METRES = 100;
 const WINDING = 1.5;
 const TOWN_METRES_A_SECOND = 14;
 const TOP_METRES_A_SECOND = 35;
+const SPEEDING_UP = 1.5;
 // What a metre of unexplained driving costs, against a metre between the fix and the line.
 const DETOUR_WEIGHT = 0.3;
 
@@ -29,18 +30,23 @@ export const findTrails = (line, progress, point) => {
   });
 };
 
+/** Metres a second by air since the last fix. */
+export const speedSince = (progress, point, recordedAt) =>
+  progress ? (distance(point, progress.point) * SECOND) / (recordedAt - progress.recordedAt) : 0;
+
 /** The trail that the bus most likely drove on to from its last known place, if any. */
 export const findNextStep = (progress, trails, point, recordedAt) => {
   const straight = distance(point, progress.anchor);
   const seconds = (recordedAt - progress.anchor.at) / SECOND;
   const isWithin = (driven, speed) => driven <= speed * seconds + NOISE_METRES;
-  const wasFollowed = progress.anchor.at === progress.recordedAt;
+  // One very fast step is a wild fix; a second one in a row is the bus's real speed.
+  const topSpeed = Math.max(TOP_METRES_A_SECOND, progress.speed * SPEEDING_UP);
   const reachable = trails.filter(({ metres }) => {
     const driven = metres - progress.metres;
     if (driven < -NOISE_METRES) return false;
-    if (isDirect(driven, straight)) return isWithin(driven, TOP_METRES_A_SECOND);
+    if (isDirect(driven, straight)) return isWithin(driven, topSpeed);
     // Much further by the route than by air: it went round while unseen, or it only crosses here.
-    return wasFollowed && isWithin(driven, TOWN_METRES_A_SECOND);
+    return progress.unplacedFixes === 0 && isWithin(driven, TOWN_METRES_A_SECOND);
   });
   return leastBy(
     reachable,

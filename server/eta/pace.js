@@ -1,10 +1,11 @@
 import { runningSeconds } from './timetable.js';
 import { SECOND } from '../../rules/durations.js';
 
-// The timetable counts for this many seconds of evidence, and evidence fades over MEMORY_SECONDS.
-const TIMETABLE_WEIGHT_SECONDS = 900;
-const MEMORY_SECONDS = 1800;
-const [FASTEST, SLOWEST] = [0.5, 2];
+// How many seconds of the run itself it takes to weigh as much as the plan.
+const TIMETABLE_WEIGHT = 600;
+const STEADY_SPEED_WEIGHT = 200;
+const MEMORY_SECONDS = 3600;
+const [FASTEST, SLOWEST] = [0.5, 3];
 // Waiting at the first stop says nothing about the traffic.
 const UNDER_WAY_METRES = 150;
 
@@ -23,7 +24,8 @@ export const recordPace = (plan, progress, metres, recordedAt) => {
 };
 
 /** Seconds that this run takes for each second of its timetable. */
-export const paceFactor = ({ taken, planned }) => {
-  const factor = (taken + TIMETABLE_WEIGHT_SECONDS) / (planned + TIMETABLE_WEIGHT_SECONDS);
+export const paceFactor = (plan, { taken, planned }) => {
+  const weight = plan.marks.length > 1 ? TIMETABLE_WEIGHT : STEADY_SPEED_WEIGHT;
+  const factor = (taken + weight) / (planned + weight);
   return Math.min(SLOWEST, Math.max(FASTEST, factor));
 };

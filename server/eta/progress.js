@@ -1,6 +1,6 @@
 import { leastBy } from './leastBy.js';
 import { flatten } from './line.js';
-import { findNextStep, findTrails, NOISE_METRES } from './matching.js';
+import { findNextStep, findTrails, NOISE_METRES, speedSince } from './matching.js';
 import { NO_PACE, recordPace } from './pace.js';
 import { dueAt } from './timetable.js';
 import { MINUTE } from '../../rules/durations.js';
@@ -9,6 +9,7 @@ export const PASSED_METRES = 50;
 const SAME_STREET_METRES = 40;
 const FAR_TOO_EARLY_MS = 5 * MINUTE;
 const FIXES_TO_LEAP = 3;
+const METRES_TO_LEAP = 300;
 const FIXES_TO_RETREAT = 2;
 
 const isHeadingOn = ({ metres, lowest }) => metres - lowest >= NOISE_METRES;
@@ -26,6 +27,7 @@ const isOnItsRun = (plan, trail, joinedMetres, at) => {
   return isHeadingOn(trail) && !(skippedMost && isFarTooEarly(plan, trail.metres, at));
 };
 
+/** Starts following from here. `sureMetres` is what does not rest on the last step alone. */
 const join = (plan, trail, anchor) => ({
   metres: trail.metres,
   sureMetres: trail.metres,
@@ -53,16 +55,19 @@ const earliestOfNearest = (trails) => {
 /** The bus is on the line, but not where it could have driven: only several fixes move it. */
 const relocate = (plan, progress, trails, anchor) => {
   const isBehind = ({ metres }) => metres < progress.metres;
-  const isLeap = (trail) => !isBehind(trail) && trail.fixes >= FIXES_TO_LEAP && isHeadingOn(trail);
+  const isLeap = (trail) =>
+    !isBehind(trail) &&
+    Math.min(trail.fixes, progress.unplacedFixes + 1) >= FIXES_TO_LEAP &&
+    trail.metres - trail.lowest >= METRES_TO_LEAP;
   const ahead = earliestOfNearest(trails.filter(isLeap));
-  if (ahead && progress.onItsRun && !progress.reversing) {
-    return moveTo(plan, progress, ahead, ahead.metres, anchor);
+  const wasUnderWay = progress.onItsRun && !progress.reversing;
+  if (ahead && (wasUnderWay || !isFarTooEarly(plan, ahead.metres, anchor.at))) {
+    return join(plan, ahead, anchor);
   }
-  if (ahead && !isFarTooEarly(plan, ahead.metres, anchor.at)) return join(plan, ahead, anchor);
 
   const behind = trails.findLast((trail) => isBehind(trail) && trail.fixes >= FIXES_TO_RETREAT);
   if (!behind) return null;
-  // On a part that it has not driven yet: the run had not begun where the bus was first seen.
+  // On a part that it was not seen to drive: it had only been crossing the route further on.
   if (!progress.onItsRun || behind.metres < progress.joinedMetres - NOISE_METRES) {
     return { ...join(plan, behind, anchor), reversing: !isHeadingOn(behind) };
   }
@@ -92,7 +97,10 @@ export const advance = (plan, progress, fix) => {
   const trails = findTrails(line, progress, point);
   const place = locate(plan, progress, trails, { x: point.x, y: point.y, at: recordedAt });
   const offRoute = trails.length === 0;
-  return { metres: null, ...progress, ...place, offRoute, recordedAt, point, trails };
+  const unplacedFixes = place && !place.reversing ? 0 : (progress?.unplacedFixes ?? 0) + 1;
+  const speed = speedSince(progress, point, recordedAt);
+  const latest = { offRoute, unplacedFixes, speed, recordedAt, point, trails };
+  return { metres: null, ...progress, ...place, ...latest };
 };
 
 /**
