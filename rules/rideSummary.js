@@ -25,7 +25,7 @@ const isOverdue = ({ startsAt, delayMinutes }, now) =>
   now > Date.parse(startsAt) + (delayMinutes ?? 0) * MINUTE + OVERDUE_AFTER_MS;
 
 /** A scan outranks the ride's state: a child on a cancelled bus is still on that bus. */
-export const stageOf = (ride, now) => {
+const stageOf = (ride, now) => {
   const { childStatus, state, statusEvent } = ride;
   if (childStatus === 'drop_off_missing') return 'dropOffMissing';
   if (childStatus === 'dropped_off') return 'droppedOff';

@@ -8,7 +8,7 @@ const AppText = ({ variant = 'body', tone = 'text', heading, style, ...props }) 
   <Text
     {...(heading && { role: 'heading', 'aria-level': heading })}
     {...props}
-    style={[type[variant], { color: tones[tone]?.color ?? colors[tone] }, style]}
+    style={[type[variant], { minWidth: 0, color: tones[tone]?.color ?? colors[tone] }, style]}
   />
 );
 

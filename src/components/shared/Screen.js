@@ -20,6 +20,7 @@ const KEYBOARD_CLEARANCE = 120;
  */
 const Screen = ({
   title,
+  role = 'main',
   leading,
   onBack,
   action,
@@ -30,14 +31,14 @@ const Screen = ({
   refreshControl,
   children,
 }) => {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const goBack = onBack ?? (() => navigation.goBack());
   const back = <IconButton icon="arrow-left" label={t('common.back')} onPress={goBack} />;
 
   return (
-    <View role="main" style={styles.screen}>
+    <View role={role} lang={i18n.language} style={styles.screen}>
       <View
         onLayout={onHeaderLayout}
         style={[styles.header, { paddingTop: insets.top + space.sm }]}>
@@ -64,6 +65,7 @@ const Screen = ({
 
 Screen.propTypes = {
   title: PropTypes.string.isRequired,
+  role: PropTypes.string,
   leading: PropTypes.node,
   onBack: PropTypes.func,
   action: PillBar.propTypes.action,

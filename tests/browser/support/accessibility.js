@@ -18,7 +18,7 @@ export const expectAccessible = async (page) => {
 /** Runs in the page: scales text as a phone's font setting does, which leaves pictures alone. */
 const scaleText = (scale) => {
   document.querySelector('#text-scale')?.remove();
-  const rules = [...document.querySelectorAll('[dir], input, textarea')]
+  const rules = [...document.querySelectorAll('[dir=auto], input, textarea')]
     .filter((element) => !element.closest('svg, [data-testid=badge]'))
     .map((element, index) => {
       const { fontSize, lineHeight, fontFamily } = getComputedStyle(element);

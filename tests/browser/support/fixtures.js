@@ -27,19 +27,19 @@ export const test = base.extend({
     await provide(await createWorld(server, { ...worldOptions, settings }));
   },
 
-  phones: async ({ server: _closedAfterThePhones }, provide) => {
-    const phones = [];
-    await provide(phones);
-    await Promise.all(phones.map(({ context }) => context.close()));
-    expect(phones.flatMap(({ problems }) => problems)).toEqual([]);
+  phones: async ({ browser, server }, provide) => {
+    const all = [];
+    const add = async (options) => {
+      const phone = await createPhone(browser, server, { timezoneId: TIMEZONE, ...options });
+      all.push(phone);
+      return phone;
+    };
+    await provide({ all, add });
+    await Promise.all(all.map(({ context }) => context.close()));
+    expect(all.flatMap(({ problems }) => problems)).toEqual([]);
   },
 
-  newPhone: ({ browser, server, phones }, provide) =>
-    provide(async (options) => {
-      const phone = await createPhone(browser, server, { timezoneId: TIMEZONE, ...options });
-      phones.push(phone);
-      return phone;
-    }),
+  newPhone: ({ phones }, provide) => provide(phones.add),
 
   phone: async ({ newPhone, phoneOptions }, provide) => provide(await newPhone(phoneOptions)),
 
@@ -47,7 +47,7 @@ export const test = base.extend({
   passTime: ({ server, phones }, provide) =>
     provide(async (ms) => {
       server.clock.advance(ms);
-      await Promise.all(phones.map((phone) => phone.followServerClock()));
+      await Promise.all(phones.all.map((phone) => phone.followServerClock()));
       await server.tick();
     }),
 });

@@ -27,7 +27,7 @@ const CountrySheet = ({ onSelect, onClose }) => {
       navigationBarTranslucent
       aria-label={t('signIn.country')}
       onRequestClose={onClose}>
-      <Screen title={t('signIn.country')} onBack={onClose}>
+      <Screen role="group" title={t('signIn.country')} onBack={onClose}>
         <CountryPicker
           // Without withEmoji the picker downloads its list from an outside host.
           withEmoji
