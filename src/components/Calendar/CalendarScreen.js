@@ -8,10 +8,10 @@ import SkipSheet from './components/SkipSheet.js';
 import { failedDecisionsAtom } from '../../state/atoms/outbox.js';
 import { childrenAtom } from '../../state/atoms/rides.js';
 import { layout } from '../../styles/theme.js';
-import FailedDecision from '../Home/components/FailedDecision.js';
 import ChildBadge from '../shared/ChildBadge.js';
 import Chip from '../shared/Chip.js';
 import EmptyState from '../shared/EmptyState.js';
+import FailedDecision from '../shared/FailedDecision.js';
 import Screen from '../shared/Screen.js';
 import WhenLoaded from '../shared/WhenLoaded.js';
 

@@ -3,7 +3,7 @@ import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
 
 import ChildCards from './components/ChildCards.js';
-import FailedDecision from './components/FailedDecision.js';
+import FailedDecision from '../shared/FailedDecision.js';
 import FreshnessNote from './components/FreshnessNote.js';
 import HomeChips from './components/HomeChips.js';
 import PermissionBanner from './components/PermissionBanner.js';

@@ -18,7 +18,7 @@ import Screen from '../shared/Screen.js';
 /** The gate before any child's data: the notice, and the parent's word that they are an adult. */
 const AcceptNoticeScreen = () => {
   const { t } = useTranslation();
-  const acceptedBefore = !!useAtomValue(parentAtom)?.noticeVersion;
+  const acceptedBefore = Number.isInteger(useAtomValue(parentAtom)?.noticeVersion);
   const [declining, setDeclining] = useState(false);
   const { control, handleSubmit, setError, formState } = useForm({
     defaultValues: { adult: false },

@@ -3,11 +3,11 @@ import { useAtomValue } from 'jotai';
 import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
 
-import { acknowledgeFailure } from '../../../state/actions/decisions.js';
-import { childAtom } from '../../../state/atoms/rides.js';
-import Banner from '../../shared/Banner.js';
-import Button from '../../shared/Button.js';
-import { useTimeFormat } from '../../shared/useTimeFormat.js';
+import Banner from './Banner.js';
+import Button from './Button.js';
+import { useTimeFormat } from './useTimeFormat.js';
+import { acknowledgeFailure } from '../../state/actions/decisions.js';
+import { childAtom } from '../../state/atoms/rides.js';
 
 /** Stays until the parent says that they have seen it: the bus is acting on their old answer. */
 const FailedDecision = ({ failure: { id, ride, decision, error } }) => {
