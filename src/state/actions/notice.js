@@ -1,4 +1,5 @@
 import { signOutBecause } from './signOut.js';
+import { NOTICE_VERSION } from '../../../rules/notice.js';
 import { applyWrite } from '../applier/applier.js';
 import { notificationPermissionAtom } from '../atoms/device.js';
 import {
@@ -10,12 +11,13 @@ import {
 import { saveCache } from '../cache/cache.js';
 import { request } from '../network/api.js';
 import { store } from '../store.js';
-import { loadProfile } from '../sync/reload.js';
 
-/** Never queued: the record has to say when the parent really accepted. Rejects when offline. */
+/**
+ * Never queued: the record has to say when the parent really accepted. Rejects with `network`, or
+ * with `invalid` when the server's notice is not the one that this app shows.
+ */
 export const acceptNotice = async () => {
-  const [, { noticeVersion }] = await loadProfile();
-  const body = { version: noticeVersion, adult: true, language: store.get(languageAtom) };
+  const body = { version: NOTICE_VERSION, adult: true, language: store.get(languageAtom) };
   const unasked = store.get(notificationPermissionAtom) === 'undetermined';
   if (unasked && store.get(neverAcceptedAtom)) store.set(permissionDueAtom, true);
   await applyWrite(

@@ -1,6 +1,7 @@
 import { atom } from 'jotai';
 
 import { loadProfile } from './reload.js';
+import { NOTICE_VERSION } from '../../../rules/notice.js';
 import { pinnedRidesAtom } from '../atoms/alerts.js';
 import { hasDataAtom } from '../atoms/connection.js';
 import { activeRidesAtom } from '../atoms/rides.js';
@@ -11,7 +12,8 @@ import { tolerate } from '../tasks.js';
 const mayAskAtom = atom(
   (get) =>
     get(hasDataAtom) &&
-    get(parentAtom).noticeVersion < get(providerAtom).noticeVersion &&
+    get(providerAtom).noticeVersion === NOTICE_VERSION &&
+    get(parentAtom).noticeVersion < NOTICE_VERSION &&
     get(activeRidesAtom).length + get(pinnedRidesAtom).length === 0
 );
 
