@@ -27,6 +27,9 @@ const openArchive = async (file) => {
 
 const findBounds = async (file, archive) => {
   const header = await archive.getHeader();
+  if (header.tileDataOffset + header.tileDataLength > statSync(file).size) {
+    throw new CommandError(`${file} is damaged: its end is missing. Download it again.`);
+  }
   if (header.tileType !== TileType.Mvt) {
     throw new CommandError(`${file} holds pictures. Use the Protomaps basemap's vector tiles.`);
   }
