@@ -2,19 +2,20 @@ import { useNavigation } from '@react-navigation/native';
 import { useAtomValue } from 'jotai';
 import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import Card from './Card.js';
 import { ALARM_TYPES } from '../../../../rules/eventTypes.js';
 import { isOver } from '../../../../rules/rideStatus.js';
 import { childAtom } from '../../../state/atoms/rides.js';
-import { layout } from '../../../styles/theme.js';
-import AppText from '../../shared/AppText.js';
+import CardHeader from '../../Home/components/CardHeader.js';
+import EtaLine from '../../Map/EtaLine.js';
+import { useEtaText } from '../../Map/useEtaText.js';
+import AlarmActions from '../../shared/AlarmActions.js';
 import Button from '../../shared/Button.js';
-import ChildBadge from '../../shared/ChildBadge.js';
 import DispatchActions from '../../shared/DispatchActions.js';
 import EmergencyNotice from '../../shared/EmergencyNotice.js';
 import RideStatus from '../../shared/RideStatus.js';
+import StateTag from '../../shared/StateTag.js';
 import { useTimeFormat } from '../../shared/useTimeFormat.js';
 
 /** Where the child is on this ride, and what the parent can do about it. */
@@ -23,32 +24,32 @@ const StatusCard = ({ ride }) => {
   const navigation = useNavigation();
   const { day } = useTimeFormat();
   const child = useAtomValue(childAtom(ride.childId));
+  const eta = useEtaText(ride);
+  const isActive = ride.state === 'active';
+  const isAlarm = ALARM_TYPES.includes(ride.childStatus);
+
   return (
     <Card>
-      <View style={layout.row}>
-        {child && <ChildBadge child={child} />}
-        <View style={layout.fill}>
-          {child && (
-            <AppText variant="heading" heading={2}>
-              {child.firstName}
-            </AppText>
-          )}
-          <AppText variant="small" tone="muted">
-            {`${t(`common.ride.${ride.direction}`)} · ${day(ride.date)}`}
-          </AppText>
-        </View>
-      </View>
+      {child && (
+        <CardHeader
+          child={child}
+          subtitle={`${t(`common.ride.${ride.direction}`)} · ${day(ride.date)}`}>
+          <StateTag state={ride.state} />
+        </CardHeader>
+      )}
       <RideStatus ride={ride} />
+      {isAlarm && <AlarmActions rideId={ride.id} />}
+      {isActive && <EtaLine ride={ride} />}
       {!isOver(ride) && (
         <Button
-          kind={ride.state === 'active' ? 'primary' : 'secondary'}
+          kind={isActive && !isAlarm ? 'primary' : 'secondary'}
           icon="map-outline"
           label={t('home.openMap')}
           onPress={() => navigation.navigate('Map', { rideId: ride.id }, { pop: true })}
         />
       )}
-      <DispatchActions rideId={ride.id} />
-      {ALARM_TYPES.includes(ride.childStatus) && <EmergencyNotice />}
+      {!isAlarm && eta?.unavailable && <EmergencyNotice />}
+      {!isAlarm && <DispatchActions rideId={ride.id} />}
     </Card>
   );
 };
