@@ -37,7 +37,7 @@ const followForeground = (inForeground) => {
 
 // The phone's word only raises the banner sooner: requests are tried all the same.
 const followNetwork = (connected) => {
-  if (!connected) store.set(offlineAtom, true);
+  if (!connected || store.get(accessAtom) !== 'open') store.set(offlineAtom, !connected);
   revocations.run();
   reconnect();
 };

@@ -18,7 +18,7 @@ const MAX_TIMELINES = 40;
 export const MAX_ROWS = 200;
 
 const CHANGE_DELAY_MS = SECOND / 4;
-const POSITION_DELAY_MS = 10 * SECOND;
+const CONTACT_DELAY_MS = 10 * SECOND;
 
 const listOf = (row) => ({
   rows: [{ id: 'string', number: 'number', ...row }],
@@ -28,11 +28,15 @@ const listOf = (row) => ({
 
 const wordable = { type: 'string', at: 'string', facts: {} };
 
-const stored = storedValue('cache', {
-  format: (format) => format === FORMAT,
+// Changes with every frame, so it is kept small and apart.
+const storedContact = storedValue('lastContact', {
   clockOffset: 'number',
   heardAt: nullable('number'),
   positions: mapOf({ lat: 'number', lng: 'number', recordedAt: 'number' }),
+});
+
+const storedAccount = storedValue('cache', {
+  format: (format) => format === FORMAT,
   account: {
     seq: nullable('number'),
     parent: { id: 'string' },
@@ -67,38 +71,43 @@ const bounded = (account) => {
   };
 };
 
-export const saveCache = async () => {
-  const account = store.get(accountAtom);
-  if (!account.parent) return;
-  await stored.write({
-    format: FORMAT,
+const saveContact = () =>
+  storedContact.write({
     clockOffset: store.get(clockOffsetAtom),
     heardAt: store.get(heardAtAtom),
     positions: store.get(positionsAtom),
-    account: bounded(account),
   });
+
+export const saveCache = async () => {
+  const account = store.get(accountAtom);
+  if (!account.parent) return;
+  await Promise.all([
+    storedAccount.write({ format: FORMAT, account: bounded(account) }),
+    saveContact(),
+  ]);
 };
 
 export const readCache = async (parentId) => {
-  const cache = await stored.read();
-  return cache?.account.parent.id === parentId ? cache : null;
+  const [cache, contact] = await Promise.all([storedAccount.read(), storedContact.read()]);
+  return cache?.account.parent.id === parentId ? { account: cache.account, contact } : null;
 };
 
-export const restoreCache = ({ clockOffset, heardAt, positions, account }) => {
-  store.set(clockOffsetAtom, clockOffset);
-  store.set(heardAtAtom, heardAt);
-  store.set(positionsAtom, positions);
+export const restoreCache = ({ account, contact }) => {
   store.set(accountAtom, account);
+  if (!contact) return;
+  store.set(clockOffsetAtom, contact.clockOffset);
+  store.set(heardAtAtom, contact.heardAt);
+  store.set(positionsAtom, contact.positions);
 };
 
-export const eraseCache = () => stored.write(null);
+export const eraseCache = () => Promise.all([storedAccount.write(null), storedContact.write(null)]);
 
-const saveAfterChanges = (anAtom, delayMs) => {
+const saveAfterChanges = (anAtom, save, delayMs) => {
   let timer = null;
   const unsubscribe = store.sub(anAtom, () => {
     timer ??= setTimeout(() => {
       timer = null;
-      saveCache();
+      save();
     }, delayMs);
   });
   return () => {
@@ -109,6 +118,6 @@ const saveAfterChanges = (anAtom, delayMs) => {
 
 /** Saves a while after a change, so that the screen never waits for the disk. */
 export const keepCacheSaved = () => [
-  saveAfterChanges(accountAtom, CHANGE_DELAY_MS),
-  saveAfterChanges(heardAtAtom, POSITION_DELAY_MS),
+  saveAfterChanges(accountAtom, saveCache, CHANGE_DELAY_MS),
+  saveAfterChanges(heardAtAtom, saveContact, CONTACT_DELAY_MS),
 ];

@@ -25,7 +25,7 @@ export const readUnsent = (parentId) =>
     KEPT.map(async ({ stored, empty }) => {
       const saved = await stored.read();
       if (saved?.parentId === parentId) return saved.value;
-      await stored.write(null);
+      if (saved) await stored.write(null);
       return empty;
     })
   );

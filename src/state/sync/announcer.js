@@ -9,6 +9,7 @@ import { isLinkedIn } from '../applier/changes.js';
 import { isUnread } from '../applier/lists.js';
 import { accountAtom, accountField } from '../atoms/account.js';
 import { alertsAtom } from '../atoms/alerts.js';
+import { inForegroundAtom } from '../atoms/device.js';
 import { threadOnScreenAtom } from '../atoms/messages.js';
 import { readerAtom } from '../atoms/session.js';
 import { saveCache } from '../cache/cache.js';
@@ -21,6 +22,14 @@ const BURST_WAIT_MS = 400;
 const inOrder = createQueue();
 let sounds = [];
 let burstTimer = null;
+
+// In the background Android delivers frames but stops timers.
+const timersRun = () => store.get(inForegroundAtom);
+
+const stopWaiting = () => {
+  clearTimeout(burstTimer);
+  burstTimer = null;
+};
 
 export const withdrawNotifications = (test) =>
   inOrder(() => pushChannel.withdraw(test)).catch(tolerate);
@@ -50,6 +59,7 @@ const isWorthTelling = (row) =>
   isUnread(row) && !row.voided && serverNow() - Date.parse(row.createdAt ?? row.sentAt) < DAY;
 
 const announce = () => {
+  stopWaiting();
   const account = store.get(accountAtom);
   const alerts = unannounced(account, 'alerts');
   const replies = unannounced(account, 'messages');
@@ -72,18 +82,18 @@ const announce = () => {
     inOrder(() => pushChannel.present(notification)).catch(tolerate);
   }
   // Saved last: an app killed in between shows a notification again under its id, and loses none.
-  inOrder(() => setTimeout(saveCache));
+  inOrder(() => (timersRun() ? setTimeout(saveCache) : saveCache()));
 };
 
 /** Raises one notification for each row that has had none. */
 export const announceNews = () => {
   const account = store.get(accountAtom);
-  if (!account.announced || burstTimer) return;
-  if (!unannounced(account, 'alerts').some(comesInBursts)) return announce();
-  burstTimer = setTimeout(() => {
-    burstTimer = null;
+  if (!account.announced) return;
+  if (timersRun() && unannounced(account, 'alerts').some(comesInBursts)) {
+    burstTimer ??= setTimeout(announce, BURST_WAIT_MS);
+  } else {
     announce();
-  }, BURST_WAIT_MS);
+  }
 };
 
 export const startAnnouncer = () => {
@@ -98,11 +108,11 @@ export const startAnnouncer = () => {
     withdrawNotifications((data) => !isLinked(data));
   };
   return [
+    store.sub(inForegroundAtom, announceNews),
     store.sub(alertsAtom, withdrawVoided),
     store.sub(accountField('children'), withdrawUnlinked),
     () => {
-      clearTimeout(burstTimer);
-      burstTimer = null;
+      stopWaiting();
       sounds = [];
     },
   ];

@@ -27,8 +27,13 @@ export const loadProfile = () =>
     (account, [parent, provider]) => ({ ...account, parent, provider })
   );
 
-// On its own, so that a child who is no longer linked goes even if the rest fails.
-const loadChildren = () => applyRead(() => get('/me/children'), withChildren);
+// A child who is no longer linked goes at once, even if the rest then fails. On a first load the
+// children wait for their rides.
+const loadChildren = () =>
+  applyRead(
+    () => get('/me/children'),
+    (account, children) => (account.children ? withChildren(account, children) : account)
+  );
 
 const fetchEverything = async ({ provider, ...account }) => {
   const today = dateIn(serverNow(), provider.timezone);
@@ -64,11 +69,11 @@ export const loadEverything = async () => {
   if (!known.parent?.acceptedAt && !(await loadProfile())[0].acceptedAt) return;
   const cursor = known.seq === null ? await get('/me/cursor') : null;
   if (cursor) setServerTime(cursor.now);
-  await Promise.all([loadProfile(), loadChildren()]);
+  const [children] = await Promise.all([loadChildren(), loadProfile()]);
   await applyRead(
     () => fetchEverything(store.get(accountAtom)),
     (account, reply) => {
-      const loaded = withEverything(account, reply);
+      const loaded = withEverything(withChildren(account, children), reply);
       return cursor ? startingAt(loaded, cursor.seq) : loaded;
     }
   );
