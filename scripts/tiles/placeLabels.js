@@ -11,7 +11,7 @@ import {
 
 const ZOOMS = [9, 10, 11, 12, 12.5, 13, 13.5, 14, 14.5, 15, 15.5, 16];
 const CLEARANCE_POINTS = 14;
-const REPEAT_POINTS = 330;
+const REPEAT_POINTS = 280;
 
 /** The zoom from which each sort of thing is named, the most important first. */
 const NAMED_FROM = {
@@ -22,7 +22,7 @@ const NAMED_FROM = {
   water: 13,
   avenue: 13,
   park: 13.5,
-  street: 14,
+  street: 13.5,
 };
 const KINDS = { town: 'place', district: 'place', highway: 'street', avenue: 'street' };
 

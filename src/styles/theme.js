@@ -41,14 +41,14 @@ export const tones = {
 export const childColors = ['#1273b5', '#6b4fa3', '#00794a', '#a3417f', '#8f5a26', '#0b7480'];
 
 export const mapColors = {
-  land: '#e9eaee',
+  land: '#e6e8ec',
   wood: '#d2e6d3',
   park: '#b4dfbb',
   sand: '#f3ecd6',
   school: '#f7ebcb',
   water: '#a3c8f5',
   road: '#ffffff',
-  roadEdge: '#d9dbe1',
+  roadEdge: '#d3d6dd',
   highway: '#fde9b0',
   highwayEdge: '#ecc873',
   stopRing: '#6f6f76',
@@ -64,7 +64,9 @@ export const mapColors = {
 /** SVG text takes the system's font on a phone, but a serif in a browser. */
 export const mapFont = {
   fontWeight: '500',
-  ...Platform.select({ web: { fontFamily: 'system-ui, Roboto, Arial, sans-serif' } }),
+  ...Platform.select({
+    web: { fontFamily: '-apple-system, "Segoe UI", Roboto, Arial, sans-serif' },
+  }),
 };
 
 /** For a view that moves on every frame: a browser then slides it without painting it again. */

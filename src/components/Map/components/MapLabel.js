@@ -10,7 +10,7 @@ const MapLabel = ({ label: { text, kind, x, y, angle } }) => {
   const font = { ...mapFont, fontSize, y: fontSize * 0.35, textAnchor: 'middle' };
   return (
     <G transform={`translate(${x} ${y}) rotate(${angle})`}>
-      <Text {...font} stroke={colors.surface} strokeWidth={3} strokeLinejoin="round">
+      <Text {...font} fill="none" stroke={colors.surface} strokeWidth={3} strokeLinejoin="round">
         {text}
       </Text>
       <Text {...font} fill={mapColors.names[kind]}>

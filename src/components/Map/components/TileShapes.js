@@ -8,12 +8,12 @@ const AREAS = ['wood', 'park', 'sand', 'school', 'water'];
 // From the bottom up, with widths in points at zoom 15. Edges go under every road, to join them.
 const LINES = [
   { layer: 'stream', color: mapColors.water, width: 2.5 },
-  { layer: 'street', color: mapColors.roadEdge, width: 5.5, edge: 1 },
-  { layer: 'avenue', color: mapColors.roadEdge, width: 9, edge: 1.5 },
-  { layer: 'highway', color: mapColors.highwayEdge, width: 11, edge: 1.5 },
-  { layer: 'street', color: mapColors.road, width: 5.5 },
-  { layer: 'avenue', color: mapColors.road, width: 9 },
-  { layer: 'highway', color: mapColors.highway, width: 11 },
+  { layer: 'street', color: mapColors.roadEdge, width: 6.5, edge: 1 },
+  { layer: 'avenue', color: mapColors.roadEdge, width: 10, edge: 1.5 },
+  { layer: 'highway', color: mapColors.highwayEdge, width: 12, edge: 1.5 },
+  { layer: 'street', color: mapColors.road, width: 6.5 },
+  { layer: 'avenue', color: mapColors.road, width: 10 },
+  { layer: 'highway', color: mapColors.highway, width: 12 },
 ];
 const GROWTH_A_ZOOM = 1.6;
 

@@ -2,7 +2,7 @@ import { boundsOf, TILE_POINTS, worldPoints } from './mercator.js';
 
 export const MIN_ZOOM = 8;
 export const MAX_ZOOM = 17;
-const CLOSEST_FRAMING_ZOOM = 15;
+const CLOSEST_FRAMING_ZOOM = 14.5;
 const FRAMING_MARGIN = 64;
 const EDGE_MARGIN = 20;
 
