@@ -50,6 +50,15 @@ export const createDesk = ({ client, screen, timezone }) => {
     if (items.some(({ kind }) => kind !== 'decision')) screen.bell();
   };
 
+  const keepWaiting = (parentIds) => {
+    for (const conversation of conversations.inOrder()) {
+      if (conversation.unread.length === 0 || parentIds.includes(conversation.parentId)) continue;
+      if (outbox.holdsReplyTo(conversation)) continue;
+      conversation.unread = [];
+      screen.print(paint('gray', `${addressee(conversation)} was read at another desk.`));
+    }
+  };
+
   const find = (number) => {
     const conversation = conversations.numbered(Number(number));
     if (!conversation) throw new CommandError(`There is no #${number}. Type "list" to see them.`);
@@ -94,5 +103,5 @@ export const createDesk = ({ client, screen, timezone }) => {
 
   const list = () => screen.print(describeList(conversations.inOrder(), timezone));
 
-  return { state, outbox, prompt, show, find, open, markRead, reply, list };
+  return { state, outbox, prompt, show, keepWaiting, find, open, markRead, reply, list };
 };

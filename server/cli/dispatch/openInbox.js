@@ -15,7 +15,8 @@ const identify = ({ kind, seq, data }) =>
 
 /**
  * Reads the provider's inbox. `waiting()` gives what is unanswered now; `follow()` then gives
- * each later item once, through outages, until `signal` aborts or the key is refused.
+ * each later item once, through outages, until `signal` aborts or the key is refused. In quiet
+ * moments it tells `onWaiting` which parents still wait, since a colleague may have answered.
  */
 export const openInbox = (client, signal) => {
   const seen = new Set();
@@ -24,13 +25,14 @@ export const openInbox = (client, signal) => {
   const unseen = (items) =>
     items.filter((item) => !seen.has(identify(item)) && seen.add(identify(item)));
 
-  const waiting = async () => {
+  const waiting = async (onWaiting) => {
     const { seq, conversations, exceptions } = await client.get('/provider/conversations', {
       signal,
       timeout: POLL_TIMEOUT_MS,
     });
     // The server is behind us only after a restore from backup.
     cursor = Math.min(cursor, seq);
+    onWaiting?.(conversations.map(({ parentId }) => parentId));
     const messages = conversations.flatMap((conversation) => conversation.messages);
     return unseen([...messages.map((data) => ({ kind: 'message', data })), ...exceptions]);
   };
@@ -45,15 +47,16 @@ export const openInbox = (client, signal) => {
     return unseen(items);
   };
 
-  const follow = async ({ onItems, onLost, onBack }) => {
+  const follow = async ({ onItems, onWaiting, onLost, onBack }) => {
     try {
       for (;;) {
         try {
-          onItems(await next());
+          const items = await next();
+          onItems(items.length > 0 ? items : await waiting(onWaiting));
         } catch (error) {
           if (!error.temporary) throw error;
           onLost?.(error);
-          const missed = await keepTrying(waiting, { signal });
+          const missed = await keepTrying(() => waiting(onWaiting), { signal });
           onBack?.();
           onItems(missed);
         }

@@ -19,6 +19,7 @@ export const createOutbox = (client) => {
 
   return {
     unsent,
+    holdsReplyTo: (conversation) => [...unsent].some((reply) => reply.conversation === conversation),
     drained: () => queue,
     markRead: ({ parentId }) => enqueue('/provider/messages/read', { parentId }),
 

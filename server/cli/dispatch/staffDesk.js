@@ -28,6 +28,7 @@ const obeyLines = async (context) => {
 const followInbox = (inbox, { desk, screen }) =>
   inbox.follow({
     onItems: desk.show,
+    onWaiting: desk.keepWaiting,
     onLost: () => {
       desk.state.offline = true;
       screen.print(paint('yellow', 'Connection lost. Trying again; your replies will wait.'));
