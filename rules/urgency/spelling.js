@@ -21,6 +21,7 @@ const WRITTEN_AS = {
   smoking: 'smokin',
   now: 'rn',
   you: 'u',
+  are: 'r',
   where: 'wher whr',
   asfixiando: 'asficiando afixiando asfisiando',
   with: 'wit w',
@@ -85,4 +86,8 @@ const EXACT = new Map([
   ...REAL_WORDS.map((word) => [word, word]),
 ]);
 
-export const respell = (word) => EXACT.get(word) ?? BY_SOUND.get(soundOf(word)) ?? word;
+export const respell = (typed) => {
+  // No word has a letter three times running: "hijaaa" is a shout.
+  const word = typed.replace(/([a-z])\1{2,}/g, '$1');
+  return EXACT.get(word) ?? BY_SOUND.get(soundOf(word)) ?? word;
+};

@@ -23,7 +23,7 @@ export default [
 
   // Software and slips
   `(trapped|stranded) (in|at) (traffic|work|a meeting)`,
-  `${SOFTWARE}( (?!(bus|says|said|shows|and|that) )[a-z]+){0,2} (crash|crashed|crashes|(is )?dead|(is )?dying|(is |was )?unresponsive|blew up)`,
+  `${SOFTWARE}( (?!(bus|says|said|shows|that|they|we|he|she) )[a-z]+){0,3} (crash|crashed|crashes|(is )?dead|(is )?dying|(is |was )?unresponsive|blew up)`,
   `(crash|crashed|crashes) (the|my) ${SOFTWARE}|it (crashes|crashed (when|again|after|twice|on me))|crash (report|course)|crashed (on the couch|early|at (a|his|her|grandmas))`,
   `(by|on) accident|(it|that) was (just )?an accident|(potty|bathroom|toilet|pee|little) accident|accident (report|form|insurance|in ${HIS} pants)`,
   `had an accident ~ ~ (pants|clothes|change|wet)|(nervous|total|emotional) wreck|train wreck`,
@@ -32,7 +32,7 @@ export default [
 
   // Drills, places, forms
   `(fire|lock ?down|evacuation|emergency|tornado|shooter|bomb) (drills?|practice|training|exercise|safety)`,
-  `fire (station|house|hall|hydrant|lane|truck|alarm test|prevention|road|ants?)|(camp|bon|wild) fire|(by|near|at|from|to) the fire department|fire (the|that|this|him|her)`,
+  `fire (station|house|hall|hydrant|lane|truck|alarm test|prevention|road|ants?)|(camp|bon|wild) fire|(by|near|at|from|to) the fire department|fire (up|the|that|this|him|her)`,
   `(cigarette|cigar|vape|weed|second ?hand|wildfire) smoke|(to|not|doesnt|dont|they|drivers?|kids) smoke|smells? (like|of) smoke (when|after|every)|smoke (break|detector|free)|burning (up|question)`,
   `(${ISNT}|no|non|nothing)( an| a| really an| any)? (emergency|life threatening)`,
   `emergency (contacts?|forms?|cards?|numbers?|phone|info|information|plans?|procedures?|policy|exits?|kit|list|pickup|closures?|closing|evacuation|route|bus|stop|only|use|dismissal|alerts?|meeting|dental|dentist|service)`,

@@ -44,7 +44,7 @@ export default {
   ],
   injury: [
     `(bleeding|bleeds|bled|blood|gushing|gash|concussion|injured|injuries|wounded|paralyzed|fractured|electrocuted|impaled)`,
-    `(covered in|is|all) bloody|bloody (face|head|mouth)|(head|serious|bad|neck|spinal) (injury|wound)|deep cut|cut ~ (open|deep|badly)`,
+    `(covered in|is|all) bloody|bloody (face|head|mouth)|(head|serious|bad|neck|spinal) (injury|wound)|(deep|huge|big|bad|nasty) (cut|wound|lump|burn)|cut ~ (open|deep|badly)`,
     `(is|are|was|were|got|been|badly|seriously|really|very|${CHILD}|anyone|people) hurt|hurt (bad|badly|really|real|pretty|very|so)`,
     `(hit|cracked|split|busted|smashed|banged|slammed|bashed|cut) (${HIS}|my \\w+) (head|skull|face)|head (open|first)`,
     `(broke|broken|snapped|crushed|dislocated) (${HIS} |a |an )?${BONE}(?! (seat|door|window|rest|rail) )|${BONE} (is|looks|might be|may be|got|was) (broken|crushed|caught|stuck|bent)|bone ~ sticking out`,
@@ -64,7 +64,7 @@ export default {
     `(overdos\\w+|od|oded|oding|narcan|naloxone|poison|poisoned|drugged|fentanyl|carbon monoxide)`,
     `(swallowed|ingested)|(drank|drinking|ate|inhaled) ~ (bleach|chemicals?|cleaner|antifreeze|sanitizer|battery|batteries|magnets?|alcohol|vodka)`,
     `(took|taken|ate|eaten|gave (him|her|${NAME})) (some|a|an|(his|her|my) \\w+s|my|too many|too much|all|someone|\\d+|unknown|the wrong) ~ ${DRUG}`,
-    `(took|ate) ${DRUG} (${BREAK}|on|from|and)`,
+    `(took|ate|taking|eating) (pills|drugs)(?! for )|(found|sharing|handing out|passing around) ~ (pills|drugs)`,
     `(took|ate|drank|smoked|vaped|given) something ~ ~ ~ (sick|dizzy|weird|strange|awake|vomiting|throwing|acting|sleepy)|(weed|thc|pot|marijuana|cannabis) (gummy|gummies|brownies?|candy|edibles?|cookies?)`,
   ],
 };

@@ -18,7 +18,7 @@ export default {
     `(pistolas?|armas?(?= (${BREAK}|de|en|y|blanca) )|un arma|armad[oa]s?|rifle|escopeta|revolver|cuchillos?|navajas?|machete|bomba|balas?)`,
     `(tiroteo|balacera|balazos?|disparos?|dispararon|disparando|balearon|tiros|tirador|apunal\\w+|acuchill\\w+|punalada)`,
     `(matar|matarl[oa]s?|matarse|matarnos|mataron|matando|suicid\\w+|quitarse la vida|se quiere morir|quiere morirse|de muerte)`,
-    `(estan?|siguen?) (pegando|golpeando|pateando|atacando|agrediendo|lastimando|amenazando)|(golpearon|golpeando|atacaron|agredieron|agredio|patearon|amenazaron|amenazo|le pegaron) ${WHOM}|l[oa] (golpearon|atacaron|agredieron)|(golpiza|a golpes|atacando|atacaron|paliza|ahorc\\w+|estrangul\\w+|asalt\\w+)`,
+    `(estan?|siguen?) (pegando|golpeando|pateando|atacando|agrediendo|lastimando|amenazando)|(golpearon|golpeando|atacaron|agredieron|agredio|patearon|amenazaron|amenazo|le pegaron) ${WHOM}|l[oa] (golpearon|atacaron|agredieron)|(amenaz\\w+|golpiza|a golpes|atacando|atacaron|paliza|ahorc\\w+|estrangul\\w+|asalt\\w+)`,
     `(chofer|conductora?|asistente|ayudante|${STRANGER}) ~ (le pego|golpeo|cacheteo|l[oa] toco|toco ${WHOM}|tocando ${WHOM})|(abus(o|aron|ando) (de|sexual\\w*)|manose\\w+|partes (intimas|privadas))`,
     `(chofer|conductora?) ~ (borrach[oa]|ebri[oa]|tomad[oa]|alcohol|dormid[oa]|se durmio)|manejando (borrach|ebri|tomad)[oa]|pelea (fuerte|en el ${BUS})|se estan peleando`,
   ],

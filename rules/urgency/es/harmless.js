@@ -36,5 +36,6 @@ export default [
   `(analisis|examen|examenes|prueba|pruebas|estudios?|tipo|muestra) de sangre|(sacar|sacan|sacarle|donar) sangre`,
   `pistolas? de (agua|juguete|silicon\\w*|pegamento|burbujas)|cuchillo de plastico|bomba de (agua|gasolina|insulina|aire)|tiros libres`,
   `(me|nos) (va a|van a|esta|estan) (matar|matando)|matar el tiempo|muert[oa] de (sueno|hambre|frio|risa|cansancio)|(muere|muriendo) (de|por) (ganas|sueno|hambre|risa|ir)`,
+  `amenaza (de )?(lluvia|tormenta|nieve)`,
   `no (se )?despierta (a tiempo|temprano)|(puede|permiso (de|para))( \\w+){0,4} (sol[oa]|sin (un )?adulto)`,
 ];

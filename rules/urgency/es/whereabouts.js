@@ -24,13 +24,14 @@ export default {
     `no (se|sabemos|saben) nada de ${NAME}|a quien (le |se l[oa] )?(entregaron|entrego|dieron)|quien (se llevo|recogio|tiene) ${WHOM}`,
     `(buscando|buscamos|busco) ${WHOM}|me falta (mi|un|una|el|la) ${CHILD}|que le paso a mi ${CHILD}|tampoco esta(?= ${BREAK} )|${WHO} (ya )?(deberia|debia|debio|tenia que) (haber llegado|estar en|llegar)`,
     `(no|nunca) (ha )?(llego|llegado|regreso|regresado|volvio|vuelto) a (la )?casa|${WHO} no esta(?= ${BREAK} )|(el )?${BUS} (llego|venia|paso) vacio`,
+    `(ha|han) visto ${WHOM}|(alguien|ustedes) (vio|vieron|tiene|tienen) ${WHOM}|(aqui|aca) no esta(?= ${BREAK} )`,
   ],
   abduction: [
     `(un|una|unos) desconocid[oa]s?|un extrano|(secuestr\\w+|rapt(o|ar|aron|ad[oa])|rehen\\w*|violaron|violo|violacion|pedofilo)`,
     `${STRANGER} ~ (se (l[oa]s? )?(llevo|llevaron|esta llevando|robo)${NO_OBJECT}|(l[oa]s? )?(agarro|jalo|subio|metio|recogio)${NO_OBJECT})`,
     `se (l[oa]s? )?(llevo|llevaron) (un|una|unos) (${STRANGER}|senor|senora)`,
     `(se|me) (robaron|llevaron|robo|quitaron) ${WHOM}(?! (a|al) )|se l[oa] (robaron|llevaron)(?! (a|al) )`,
-    `(intento|intentaron|intentando|trato de|trataron de|tratando de|quiso|quisieron|quiere|quieren) (llevarse|robarse|agarrar|jalar) ${WHOM}|(quiso|quisieron|intento|intentaron) llevarsel[oa]|se l[oa] (quiso|quisieron|quieren) (llevar|robar)`,
+    `(intento|intentaron|intentando|trato de|trataron de|tratando de|quiso|quisieron|quiere|quieren) (llevarse|robarse|robar|agarrar|jalar) ${WHOM}|(quiso|quisieron|intento|intentaron) llevarsel[oa]|se l[oa] (quiso|quisieron|quieren) (llevar|robar)`,
     `(fue|subio|iba|va) ~ ~ (con|de) (un|una|unos) (desconocid|extran)\\w+|(fue|subio) ~ ~ con alguien que no|(subio|subieron|metieron) a (un|una) ${CAR}`,
     `(${STRANGER}|${CAR}) ~ (siguiendo|persiguiendo|sigue|persigue|siguio|acosando)|l[oa]s? (estan?|vienen?) (siguiendo|persiguiendo)|(${STRANGER}|${CAR}) sospechos[oa]`,
     `(llevo|llevaron|recogio) ~ ~ (sin (mi )?(permiso|autorizacion)|orden de (restriccion|alejamiento|proteccion)|no tiene (la )?custodia)|a la fuerza`,
@@ -44,5 +45,6 @@ export default {
     `se quedo (dormid[oa] |sol[oa] )(en|dentro|adentro) ~ ${BUS}|${CHILD} se quedo (en|dentro|adentro) ~ ${BUS}`,
     `(esta|estan|anda|quedo) (sol|solit)[oa]s? (en|afuera|y)|sin (ningun |un )?adulto`,
     `(sigue|esta|quedo) (adentro|dentro) del ${BUS}|no puede (salir|bajar|bajarse) del ${BUS}|(dejaron|bajaron|dejo) ~ ~ (carretera|autopista|medio de la nada|casa vacia|no habia nadie)`,
+    `se (les|le) (olvido|quedo) (mi|el|la|un|una) ${CHILD}`,
   ],
 };

@@ -1,0 +1,27 @@
+const PUBLISHED_UNCOMPILED = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  'color',
+  '@mapbox',
+  'pbf',
+  'cheap-ruler',
+];
+
+const project = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  displayName: platform,
+  roots: ['<rootDir>/tests/app'],
+  testMatch: ['**/*.test.js'],
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/app/support/setup.js'],
+  transformIgnorePatterns: [`/node_modules/(?!${PUBLISHED_UNCOMPILED.join('|')})`],
+});
+
+module.exports = {
+  projects: [project('ios'), project('android')],
+  // The first test of a run also compiles the app.
+  testTimeout: 300_000,
+};

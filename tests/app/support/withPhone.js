@@ -1,0 +1,40 @@
+import { format } from 'node:util';
+
+import { createPhone } from './phone.js';
+import { forkServer } from './server.js';
+
+let serverProcess;
+
+beforeAll(() => {
+  serverProcess = forkServer();
+});
+
+afterAll(() => serverProcess.stop());
+
+const SETTINGS = {
+  messagingEnabled: true,
+  callingEnabled: true,
+  dispatchPhone: '+12025550100',
+  emergencyNumber: '911',
+};
+
+/**
+ * Gives a test a new server and a new phone. The test also fails if React or a library complained,
+ * or if the app asked for any host but the server.
+ */
+export const withPhone = (run, worldOptions) => async () => {
+  const { call } = serverProcess;
+  const server = { call, ...(await call('open', { settings: SETTINGS, ...worldOptions })) };
+  const phone = createPhone(server);
+  const complaints = [];
+  for (const level of ['error', 'warn']) {
+    jest.spyOn(console, level).mockImplementation((...args) => complaints.push(format(...args)));
+  }
+  try {
+    await run({ phone, server, hardware: phone.hardware });
+  } finally {
+    await phone.quit();
+  }
+  expect(complaints).toEqual([]);
+  expect(phone.hardware.radio.strayRequests).toEqual([]);
+};
