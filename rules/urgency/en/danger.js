@@ -24,7 +24,7 @@ export default {
     `(guns?|handgun|pistol|rifle|shotgun|firearm|weapons?|knife|knives|machete|blade|razor|switchblade|box ?cutter|taser|armed|bomb|bullets?)`,
     `(gun ?shots?|gunfire|gunman|shooter|shooting|shootout|shots fired|drive by shooting|stabbed|stabbing|lock ?down|pepper sprayed)`,
     `(got|been|was|were|is|being|someone|they|he) shot(?! (me|you|up|down) )|(heard|hear|hearing) shots|shot (at|${WHOM})|(shoot|stab|kill|hurt|murder|strangle) (${WHOM}|everyone|everybody|someone|people|us all|(him|her|them)sel\\w+|up the)`,
-    `(suicide|suicidal|self harm\\w*|wants? to die|(end|take) (${HIS}( own)? life|it all)|doesnt want to (live|be alive)|cutting (him|her)self|killed|murdered)`,
+    `(suicide|suicidal|self harm\\w*|wants? to die|(end|take) (${HIS}( own)? life|it all)|doesnt want to (live|be alive)|(kill|hang|harm|hurt|cutt)(ing|s)? (him|her|them|my)sel\\w+|killed|murdered)`,
     `(beating|beat|beaten|beats) (up|on|${WHOM} up)|(being|getting|got|was|been) (beat|beaten|jumped|attacked|punched|kicked(?! off )|abused|threatened)`,
     `(beating|punching|punched|kicking|hitting|slapped|slapping|attacking|attacked|jumped|jumping|stomping|stomped|whipping|molesting|burning|hurting|threatening|threatened|abusing) ${WHOM}`,
     `(driver|aide|monitor|${STRANGER}) ~ (hit|kicked|shoved|slammed|touched|touching|grabbed) ${WHOM}`,

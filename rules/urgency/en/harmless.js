@@ -61,5 +61,5 @@ export default [
   `(?!bus )${THING}( is| was| got)? (lying|laying|dropped|fell|caught|stuck|under) ((in|on|to) )?the`,
   `(nearly|almost|gave me|give me) ~ heart attack|${SOFTWARE} is on fire|breath of fresh air|(bad|out of|hold \\w+) breath|stranger (danger|things)`,
   `wandering (if|whether|what|when|why|how|about|where|who)|(blow|blew|blown) ~ tire`,
-  `(thanks|thank you|thx) ~ help|(ask|asked|asking|to) (for|get) help with`,
+  `(thanks|thank you|thx) ~ help|help with`,
 ];

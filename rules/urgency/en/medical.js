@@ -1,4 +1,3 @@
-import { BREAK } from '../pattern.js';
 import { BUS, CANT, CAR, CHILD, HIS, ISNT, NAME, THEN, WHO, WHOM } from './words.js';
 
 const FACE = '(throat|tongue|lips?|face|mouth|eyes|airway|neck)';
@@ -12,7 +11,7 @@ export default {
     `(breath|breathe|breathes|breathing|breathless)|${CANT} (get (any |enough )?air|swallow)`,
     `(choking|choked|chokes|gasping|wheezing|suffocat\\w+|drown\\w+|hyperventilating|cpr|heimlich)`,
     `(stuck|lodged|caught) in ${HIS} throat`,
-    `(turning|turned|going|went|(lips|face|he|she) (is|are)|lips) (blue|purple|gr[ae]y)|blue lips`,
+    `(turning|turned|going|went|(he|she) (is|looks)|(lips|face|skin) ~) (blue|purple|gr[ae]y)|blue lips`,
     `(asthma|heart|panic|anxiety) attack|cardiac|(a|heat) stroke|heatstroke|hypothermi\\w+|frostbite`,
     `chest (pains?|hurts|is (tight|hurting))|(no|${CANT} (feel|find) a) (pulse|heartbeat)|heart stopped`,
     `needs? (${HIS}|an|the) (inhaler|insulin|oxygen) ~ (now|asap|immediately|fast|quick)|inhaler ${ISNT} (working|helping)`,
@@ -40,7 +39,7 @@ export default {
   seizure: [
     `(seizures?|seizing|convuls\\w+|epileptic (fit|attack|episode)|having an? (fit|episode)|is fitting)`,
     `(foaming|frothing)|eyes ~ (rolled|rolling)|(shaking|jerking|twitching) (uncontrollably|violently|all over|on the (floor|ground))|wont stop (shaking|vomiting|throwing up)`,
-    `(been|started|is|keeps) (shaking|jerking|twitching|fitting)|(went|going|gone) (stiff|rigid)|grand mal`,
+    `(been|started|is|keeps) (shaking|jerking|twitching|fitting)|(floor|ground) (and )?(shaking|jerking|twitching)|(went|going|gone) (stiff|rigid)|grand mal`,
   ],
   injury: [
     `(bleeding|bleeds|bled|blood|gushing|gash|concussion|injured|injuries|wounded|paralyzed|fractured|electrocuted|impaled)`,

@@ -31,7 +31,7 @@ export default {
   ],
   injury: [
     `(sangr(e|a|an|ando|ado)|desangr\\w+|ensangrentad[oa]|hemorragia|herid[oa]s?|malherid[oa]|lesionad[oa]s?|lastimad[oa]s?|atropell\\w+|arroll\\w+|fractur\\w+|descalabr\\w+)`,
-    `(golpeo|pego|abrio|partio|golpe|corto) ~ (cabeza|frente)|se (lastimo|golpeo|corto|quemo) (muy|mucho|feo|fuerte|bien)`,
+    `(golpeo|pego|abrio|partio|golpe|corto) ~ ~ (cabeza|frente)|se (lastimo|golpeo|corto|quemo) (muy|mucho|feo|fuerte|bien)`,
     `(rompio|quebro|partio|disloco) (el|la|un|una|las) ${BONE}|${BONE} (rot|quebrad)[oa]`,
     `(se cayo|cayo|se tiro|empujaron) (del|debajo del|bajo el|de la|por la) (${BUS}|ventana)|no (se puede|puede) (mover|levantar|parar)\\w*|no siente (las|los)`,
     `(${CAR}|${BUS}) (le pego|golpeo|avento|arrastro) ${WHOM}|(le pego|l[oa] (golpeo|avento|arrastro)) (un|una|el) (${CAR}|${BUS})|paso por encima`,
