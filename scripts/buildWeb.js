@@ -13,7 +13,6 @@ const INPUTS = [
   'metro.config.cjs',
   'package-lock.json',
   'assets',
-  'public',
   'rules',
   'src',
 ];
@@ -27,10 +26,8 @@ const filesIn = (entry) =>
     : [entry];
 
 const fingerprint = () => {
-  const settings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
-  const hash = createHash('sha256').update(JSON.stringify(settings.sort()));
-  const present = INPUTS.map((name) => inProject(name)).filter((entry) => fs.existsSync(entry));
-  for (const file of present.flatMap(filesIn).sort()) {
+  const hash = createHash('sha256');
+  for (const file of INPUTS.flatMap((name) => filesIn(inProject(name))).sort()) {
     hash.update(path.relative(ROOT, file)).update(fs.readFileSync(file));
   }
   return hash.digest('hex');
@@ -42,8 +39,8 @@ const built = fs.existsSync(OUTPUT) && fs.existsSync(STAMP) && fs.readFileSync(S
 if (built !== wanted) {
   console.error('Building the web app…');
   runStep(process.execPath, [EXPO_CLI, 'export', '--platform', 'web', '--output-dir', STAGING], {
-    // A .env file holds the phone app's server; the web app talks to the one that serves it.
-    env: { ...process.env, ...EXPO_ENV, EXPO_NO_DOTENV: '1' },
+    // A server address is set for the phone app; the web app talks to the one that serves it.
+    env: { ...process.env, ...EXPO_ENV, EXPO_NO_DOTENV: '1', EXPO_PUBLIC_SERVER_URL: '' },
   });
   // Only a finished export replaces the last one.
   fs.rmSync(OUTPUT, { recursive: true, force: true });
