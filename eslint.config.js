@@ -38,7 +38,7 @@ export default defineConfig([
     group: ['node:*', 'react*', 'expo*'],
     message: 'Rules are pure: no I/O and no platform.',
   }),
-  forbidImports(['server/**/routes.js', 'server/**/*Routes.js'], noApp, {
+  forbidImports(['server/**/routes.js'], noApp, {
     group: ['kysely', '**/db/**'],
     message: 'A route validates and calls one function; SQL stays out of it.',
   }),

@@ -21,11 +21,10 @@ export const stateAfter = (state, { type }) =>
 
 export const isOver = ({ state }) => state === 'completed' || state === 'cancelled';
 
-const findStatusEvent = (events) => {
-  const scan = events.findLast(isScan);
+const findStatusEvent = (events, scan) => {
   if (scan?.type === 'dropped_off') return scan;
   const alarmType = scan ? 'drop_off_missing' : 'boarding_missing';
-  return events.find(({ type }) => type === alarmType) ?? scan ?? null;
+  return events.find(({ type }) => type === alarmType) ?? scan;
 };
 
 /**
@@ -34,9 +33,11 @@ const findStatusEvent = (events) => {
  */
 export const foldRide = (state, allEvents) => {
   const events = allEvents.filter(({ voided }) => !voided).sort(byOccurrence);
+  const lastScan = events.findLast(isScan) ?? null;
   return {
     state: events.reduce(stateAfter, state),
-    statusEvent: findStatusEvent(events),
+    lastScan,
+    statusEvent: findStatusEvent(events, lastScan),
     lastEvent: events.at(-1) ?? null,
     delayMinutes: events.findLast(({ type }) => type === 'delayed')?.delayMinutes ?? null,
   };

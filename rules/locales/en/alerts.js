@@ -5,11 +5,11 @@ export default {
   atPlace: ' at {{place}}',
   route_started: {
     title: "{{child}}'s bus has started its route",
-    body: 'Bus {{bus}} started at {{time}}.',
+    body: "Bus {{bus}} started {{child}}'s route at {{time}}.",
   },
   route_completed: {
     title: "{{child}}'s bus has finished its route",
-    body: 'Bus {{bus}} finished at {{time}}.',
+    body: "Bus {{bus}} finished {{child}}'s route at {{time}}.",
   },
   boarded: {
     pickup: scan(

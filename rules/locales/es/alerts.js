@@ -5,11 +5,11 @@ export default {
   atPlace: ' en {{place}}',
   route_started: {
     title: 'El autobús de {{child}} inició su ruta',
-    body: 'El autobús {{bus}} inició la ruta, {{time}}.',
+    body: 'El autobús {{bus}} inició la ruta de {{child}}, {{time}}.',
   },
   route_completed: {
     title: 'El autobús de {{child}} terminó su ruta',
-    body: 'El autobús {{bus}} terminó la ruta, {{time}}.',
+    body: 'El autobús {{bus}} terminó la ruta de {{child}}, {{time}}.',
   },
   boarded: {
     pickup: scan(
