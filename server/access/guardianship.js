@@ -1,0 +1,66 @@
+/**
+ * The one place that decides what a parent may see: only what concerns a child who is linked to
+ * them at this moment. Everything that reads or sends a child's data starts here.
+ */
+import { groupBy } from '../collections.js';
+import { required } from '../refusals.js';
+import { selectRides } from '../rides/rideRows.js';
+
+const linkedChildIds = (db, parentId) =>
+  db.selectFrom('guardianships').select('childId').where('guardianships.parentId', '=', parentId);
+
+/** A condition for a table with `parentId` and `childId`: the row is about no child, or theirs. */
+export const concernsOwnChild = (table) => (eb) =>
+  eb.or([
+    eb(`${table}.childId`, 'is', null),
+    eb.exists(
+      eb
+        .selectFrom('guardianships')
+        .select('guardianships.childId')
+        .whereRef('guardianships.parentId', '=', `${table}.parentId`)
+        .whereRef('guardianships.childId', '=', `${table}.childId`)
+    ),
+  ]);
+
+export const visibleChildren = (db, parentId) =>
+  db.selectFrom('children').where('children.id', 'in', linkedChildIds(db, parentId));
+
+export const visibleRides = (db, parentId) =>
+  selectRides(db).where('rides.childId', 'in', linkedChildIds(db, parentId));
+
+export const visibleAlerts = (db, parentId) =>
+  db.selectFrom('alerts').where('alerts.parentId', '=', parentId).where(concernsOwnChild('alerts'));
+
+/** Somebody else's ride is refused exactly as one that does not exist. */
+export const findVisibleRide = async (db, parentId, rideId) =>
+  required(
+    await visibleRides(db, parentId).where('rides.id', '=', rideId).executeTakeFirst(),
+    'ride'
+  );
+
+/** Who may follow these rides' buses: one row for each ride and guardian. */
+export const listFollowers = (db, rideIds) =>
+  db
+    .selectFrom('rides')
+    .innerJoin('guardianships', 'guardianships.childId', 'rides.childId')
+    .select(['rides.id as rideId', 'rides.tripId', 'rides.state', 'guardianships.parentId'])
+    .where('rides.id', 'in', rideIds)
+    .execute();
+
+/** Those who may be told about each child, with what they chose to hear: child id → guardians. */
+export const guardiansByChild = async (db, childIds) => {
+  const rows = await db
+    .selectFrom('guardianships')
+    .innerJoin('parents', 'parents.id', 'guardianships.parentId')
+    .leftJoin('alertPreferences as muted', (join) =>
+      join.onRef('muted.parentId', '=', 'parents.id').on('muted.enabled', '=', 0)
+    )
+    .select(['childId', 'parents.id', 'language', 'approachMinutes', 'textAlerts', 'muted.type'])
+    .where('childId', 'in', childIds)
+    .execute();
+  const guardians = [...groupBy(rows, ({ childId, id }) => childId + id).values()].map((same) => ({
+    ...same[0],
+    mutedTypes: same.map(({ type }) => type),
+  }));
+  return groupBy(guardians, ({ childId }) => childId);
+};

@@ -1,0 +1,62 @@
+import { PAST_STOP_MS } from './missingScans.js';
+import { DAY } from '../../rules/durations.js';
+import { distinct } from '../collections.js';
+import { readWithFacts } from '../db/rows.js';
+import { scheduledInstant } from '../instants.js';
+import { selectTrips, withPlans } from '../tracking/plans.js';
+import { missedStopIds, timePastStop } from '../tracking/stopVisits.js';
+
+const SCAN_HABIT_MS = 14 * DAY;
+
+const expectedScans = ({ scans, lastBoardedAt, lastDroppedOffAt }, now) => {
+  const isHabit = (reportedAt) => scans === 'auto' && now - (reportedAt ?? 0) < SCAN_HABIT_MS;
+  return {
+    boarded: scans === 'both' || scans === 'board' || isHabit(lastBoardedAt),
+    dropped_off: scans === 'both' || isHabit(lastDroppedOffAt),
+  };
+};
+
+// A child who steps back off at the school does not mean that the bus has left.
+const findTripsDroppingOff = async (db, rides) => {
+  const unscanned = rides.filter(
+    ({ direction, statusEvent }) => direction === 'dropoff' && !statusEvent
+  );
+  if (unscanned.length === 0) return [];
+  const dropOffs = await readWithFacts(
+    db
+      .selectFrom('rideEvents')
+      .where('scannedTripId', 'in', distinct(unscanned, 'tripId'))
+      .where('type', '=', 'dropped_off')
+      .where('voided', '=', 0)
+  );
+  return distinct(
+    dropOffs.filter(({ facts }) => !facts.atSchool),
+    'scannedTripId'
+  );
+};
+
+/** What is known of each bus that these rides are on, by trip id. */
+export const loadBuses = async ({ db, now, tracks }, rides) => {
+  const tripIds = [...distinct(rides, 'tripId'), ...distinct(rides, 'wrongTripId')];
+  const trips = await withPlans(
+    db,
+    await selectTrips(db).where('trips.id', 'in', tripIds).execute()
+  );
+  const latest = await tracks.latest(db, tripIds);
+  const droppingOff = await findTripsDroppingOff(db, rides);
+
+  const toBus = (trip) => {
+    const track = latest.get(trip.id);
+    return {
+      ...trip,
+      track,
+      expectsScan: expectedScans(trip, now()),
+      isDroppingOff: droppingOff.includes(trip.id),
+      isWellPast: (stopId) => timePastStop(trip.plan, track, stopId) >= PAST_STOP_MS,
+      missedStopIds: JSON.parse(trip.missedStopIds) ?? missedStopIds(trip.plan, track),
+      heardAt: Math.max(trip.heardAt ?? 0, track?.fix.recordedAt ?? 0),
+      lastStopAt: trip.lastTime ? scheduledInstant(trip.date, trip.lastTime, trip.timezone) : 0,
+    };
+  };
+  return new Map(trips.map((trip) => [trip.id, toBus(trip)]));
+};

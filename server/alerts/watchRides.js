@@ -1,0 +1,52 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
+import { alertApproach } from './approaching.js';
+import { loadBuses } from './loadBuses.js';
+import { nextAlarm } from './missingScans.js';
+import { distinct } from '../collections.js';
+import { lockRows } from '../db/rows.js';
+import { transact } from '../db/transact.js';
+import { RideJournal } from '../events/RideJournal.js';
+
+const RIDES_PER_TRANSACTION = 100;
+
+const judge = (journal, ride, bus, now) => {
+  alertApproach(journal, ride, bus, now);
+  const alarm = nextAlarm(ride, bus);
+  ride.checkAt = alarm?.dueAt > now ? alarm.dueAt : null;
+  if (!alarm || ride.checkAt) return;
+  const event = journal.addEvent(ride, { type: alarm.type, facts: alarm.facts });
+  journal.alert(ride, event);
+  journal.reportToProvider(ride, alarm.type, event);
+};
+
+const dueRides = ({ db, now }) =>
+  db.selectFrom('rides').select(['id', 'tripId']).where('checkAt', '<=', now());
+
+// Whichever node locks the trip first does the work; the next finds nothing due.
+const checkRides = async (tx, candidates) => {
+  await lockRows(tx.db, 'trips', distinct(candidates, 'tripId')).select('id').execute();
+  const due = await dueRides(tx).where('id', 'in', distinct(candidates, 'id')).execute();
+  const journal = await RideJournal.open(tx, distinct(due, 'id'));
+  const buses = await loadBuses(tx, journal.rides);
+  for (const ride of journal.rides) {
+    judge(journal, ride, buses.get(ride.wrongTripId) ?? buses.get(ride.tripId), tx.now());
+  }
+  await journal.save();
+};
+
+/**
+ * Raises the alerts that the server works out. A ride's `checkAt` says when to look at it next, and
+ * is in the database, so nothing that falls due is lost with a process.
+ */
+export const watchRides = async (context) => {
+  for (;;) {
+    const candidates = await dueRides(context)
+      .orderBy('checkAt')
+      .limit(RIDES_PER_TRANSACTION)
+      .execute();
+    if (candidates.length > 0) await transact(context, (tx) => checkRides(tx, candidates));
+    if (candidates.length < RIDES_PER_TRANSACTION) return;
+    await nextTurn();
+  }
+};

@@ -1,0 +1,91 @@
+import { dateIn } from '../../rules/time.js';
+import { distinct, groupBy, indexBy } from '../collections.js';
+
+const loadParents = async (db, ids) =>
+  indexBy(
+    await db
+      .selectFrom('parents')
+      .select(['id', 'externalId', 'displayName', 'phone'])
+      .where('id', 'in', ids)
+      .execute(),
+    'id'
+  );
+
+const loadGuardians = async (db, childIds) => {
+  const rows = await db
+    .selectFrom('guardianships')
+    .innerJoin('parents', 'parents.id', 'guardianships.parentId')
+    .select(['childId', 'externalId', 'displayName', 'phone'])
+    .where('childId', 'in', childIds)
+    .execute();
+  return groupBy(rows, ({ childId }) => childId);
+};
+
+/** Each parent's children, with today's ride that matters most: a running one, or else the next. */
+const loadChildren = async (db, parentIds, today) => {
+  const rows = await db
+    .selectFrom('guardianships')
+    .innerJoin('children', 'children.id', 'guardianships.childId')
+    .leftJoin('rides', (join) =>
+      join.onRef('rides.childId', '=', 'children.id').on('rides.date', '=', today)
+    )
+    .leftJoin('trips', 'trips.id', 'rides.tripId')
+    .leftJoin('routes', 'routes.id', 'trips.routeId')
+    .select([
+      'parentId',
+      'children.externalId as id',
+      'firstName',
+      'rides.state',
+      'routes.name as routeName',
+      'vehicleNumber',
+    ])
+    .where('parentId', 'in', parentIds)
+    .orderBy('scheduledTime')
+    .execute();
+  const current = [...groupBy(rows, ({ parentId, id }) => parentId + id).values()].map(
+    (rides) =>
+      rides.find(({ state }) => state === 'active') ??
+      rides.find(({ state }) => state === 'scheduled') ??
+      rides.at(-1)
+  );
+  return groupBy(current, ({ parentId }) => parentId);
+};
+
+/**
+ * Inbox items with whom to call. People are looked up as the item is read, so that it never holds
+ * an old number or a former guardian.
+ */
+export const withContacts = async ({ db, now }, provider, items) => {
+  if (items.length === 0) return [];
+  const ofKind = (kind) => items.filter((item) => item.kind === kind);
+  const parents = await loadParents(db, distinct(items, 'parentId'));
+  const guardians = await loadGuardians(db, distinct(ofKind('exception'), 'childId'));
+  const children = await loadChildren(
+    db,
+    distinct(ofKind('message'), 'parentId'),
+    dateIn(now(), provider.timezone)
+  );
+
+  const contactsOf = ({ kind, parentId, childId }) => {
+    if (kind === 'exception') {
+      const toGuardian = ({ externalId, displayName, phone }) => ({
+        id: externalId,
+        name: displayName,
+        phone,
+      });
+      return { guardians: (guardians.get(childId) ?? []).map(toGuardian) };
+    }
+    const { externalId = null, displayName = null, phone = null } = parents.get(parentId) ?? {};
+    const parent = { parentId: externalId, parentName: displayName, phone };
+    if (kind === 'decision') return parent;
+    return {
+      ...parent,
+      children: (children.get(parentId) ?? []).map(({ parentId: _, state, ...child }) => child),
+    };
+  };
+  return items.map((item) => ({
+    seq: item.seq,
+    kind: item.kind,
+    data: { ...item.data, ...contactsOf(item) },
+  }));
+};

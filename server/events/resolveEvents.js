@@ -1,0 +1,118 @@
+import { isScan } from '../../rules/eventTypes.js';
+import { distinct, groupBy, indexBy } from '../collections.js';
+import { selectOwn } from '../db/rows.js';
+
+export const rejected = (reason, message) => ({ status: 'rejected', reason, message });
+
+const loadTrips = async (db, provider, posted) => {
+  const trips = db
+    .selectFrom('trips')
+    .select(['trips.id', 'trips.externalId', 'routeId', 'date', 'direction', 'vehicleNumber'])
+    .where('trips.providerId', '=', provider.id);
+  const byId = indexBy(
+    await trips.where('trips.externalId', 'in', distinct(posted, 'tripId')).execute(),
+    'externalId'
+  );
+  const byRoute = posted.filter(({ tripId }) => !tripId);
+  const onRoutes =
+    byRoute.length === 0
+      ? []
+      : await trips
+          .innerJoin('routes', 'routes.id', 'trips.routeId')
+          .select('routes.externalId as route')
+          .where('routes.externalId', 'in', distinct(byRoute, 'routeId'))
+          .where('date', 'in', distinct(byRoute, 'date'))
+          .execute();
+  const byDay = groupBy(onRoutes, ({ date, route }) => date + route);
+  return ({ tripId, routeId, date }) =>
+    tripId ? [byId.get(tripId) ?? []].flat() : (byDay.get(date + routeId) ?? []);
+};
+
+/** Each named child's rides on these dates; a child with none still has one empty row. */
+const loadChildRides = async (db, provider, childIds, dates) => {
+  if (childIds.length === 0) return new Map();
+  const rows = await db
+    .selectFrom('children')
+    .leftJoin('rides', (join) =>
+      join.onRef('rides.childId', '=', 'children.id').on('rides.date', 'in', dates)
+    )
+    .leftJoin('trips', 'trips.id', 'rides.tripId')
+    .select(['children.externalId', 'rides.id', 'tripId', 'rides.date', 'rides.state', 'direction'])
+    .where('children.providerId', '=', provider.id)
+    .where('children.externalId', 'in', childIds)
+    .orderBy('scheduledTime')
+    .execute();
+  return groupBy(rows, ({ externalId }) => externalId);
+};
+
+const loadStops = async (db, routeIds) => {
+  if (routeIds.length === 0) return new Map();
+  const stops = await db
+    .selectFrom('stops')
+    .selectAll()
+    .where('routeId', 'in', routeIds)
+    .orderBy('sequence')
+    .execute();
+  return groupBy(stops, ({ routeId }) => routeId);
+};
+
+// A scan on a bus that is not the child's lands on the ride that they should have taken.
+const findRide = (entry, rides) => {
+  const { trip } = entry;
+  const own = rides.find(({ tripId }) => tripId === trip.id);
+  if (own || !isScan(entry)) return own;
+  const alike = rides.filter(
+    ({ date, direction }) => date === trip.date && direction === trip.direction
+  );
+  return alike.find(({ state }) => state !== 'cancelled') ?? alike[0];
+};
+
+const locate = (entry, { childRides, stops }) => {
+  const { childId, stopId } = entry.posted;
+  if (!childId || entry.type === 'corrected') return undefined;
+  if (!childRides.has(childId)) return rejected('unknown_child');
+  entry.ride = findRide(entry, childRides.get(childId));
+  if (!entry.ride) return rejected('not_on_trip');
+  if (!stopId || !isScan(entry)) return undefined;
+  entry.routeStops = stops.get(entry.trip.routeId) ?? [];
+  entry.stop = entry.routeStops.find(({ externalId }) => externalId === stopId);
+  return entry.stop ? undefined : rejected('invalid', "stopId is not a stop on the trip's route.");
+};
+
+/** Gives each entry its `trip`, and its `ride` and `stop` where it names them, or else a `result`. */
+export const resolveEvents = async (db, provider, entries) => {
+  const posted = entries.map((entry) => entry.posted);
+  const tripsNamedBy = await loadTrips(db, provider, posted);
+  for (const entry of entries) {
+    const trips = tripsNamedBy(entry.posted);
+    if (trips.length === 1) [entry.trip] = trips;
+    else if (trips.length === 0) entry.result = rejected('unknown_trip');
+    else entry.result = rejected('invalid', 'routeId and date name several trips: give tripId.');
+  }
+
+  const placed = entries.filter(({ trip }) => trip);
+  const tripsOf = (some) => some.map(({ trip }) => trip);
+  const childRides = await loadChildRides(
+    db,
+    provider,
+    distinct(posted, 'childId'),
+    distinct(tripsOf(placed), 'date')
+  );
+  const stops = await loadStops(
+    db,
+    distinct(tripsOf(placed.filter((entry) => entry.posted.stopId)), 'routeId')
+  );
+  for (const entry of placed) entry.result = locate(entry, { childRides, stops });
+
+  // A retry is a duplicate even if its trip or child has gone since.
+  const refused = entries.filter(({ result }) => result).map((entry) => entry.posted.id);
+  const stored =
+    refused.length === 0
+      ? []
+      : await selectOwn(db, 'providerEvents', provider.id, refused).select('externalId').execute();
+  const seen = new Set(distinct(stored, 'externalId'));
+  for (const entry of entries) {
+    if (seen.has(entry.posted.id)) entry.result = { status: 'duplicate' };
+    else if (!entry.result) seen.add(entry.posted.id);
+  }
+};

@@ -1,0 +1,81 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import { BY_TRACKER } from './recordOnRide.js';
+import { HOUR } from '../../rules/durations.js';
+import { isScan } from '../../rules/eventTypes.js';
+import { isOver, stateAfter } from '../../rules/rideStatus.js';
+import { endedAt } from '../alerts/missingScans.js';
+import { distinct, groupBy } from '../collections.js';
+import { requestChecks } from '../rides/checks.js';
+import { endTracking } from '../tracking/endTracking.js';
+
+const SCAN_STAMPS = { boarded: 'lastBoardedAt', dropped_off: 'lastDroppedOffAt' };
+
+const afterEvent = (trip, entry) => {
+  const { type, at, receivedAt, ride, posted } = entry;
+  // One child's cancellation or completion leaves the bus running for the rest.
+  const isAboutBus = !ride || type === 'route_started';
+  const state = isAboutBus ? stateAfter(trip.state, entry) : trip.state;
+  const isFromBus = isScan(entry) || type === 'route_started' || type === 'route_completed';
+  const ends = isAboutBus && type === 'route_completed';
+  return {
+    ...trip,
+    state,
+    activeSince: state === 'active' ? (trip.activeSince ?? receivedAt) : null,
+    heardAt: isFromBus ? Math.max(trip.heardAt ?? at, at) : trip.heardAt,
+    endedAt: ends
+      ? (trip.endedAt ?? endedAt({ at, receivedAt, facts: { byTracker: posted[BY_TRACKER] } }))
+      : trip.endedAt,
+  };
+};
+
+/** Notes that routes report these kinds of scan. Gives the trips for which that may be news. */
+const stampRoutes = async ({ db, now }, scans) => {
+  const tripIds = [];
+  for (const [type, same] of groupBy(scans, (scan) => scan.type)) {
+    const column = SCAN_STAMPS[type];
+    const stamped = await db
+      .updateTable('routes')
+      .set({ [column]: now() })
+      .where(
+        'id',
+        'in',
+        same.map(({ trip }) => trip.routeId)
+      )
+      .where((eb) => eb(eb.fn.coalesce(column, eb.lit(0)), '<', now() - HOUR))
+      .returning('id')
+      .execute();
+    const routeIds = distinct(stamped, 'id');
+    tripIds.push(
+      ...same.filter(({ trip }) => routeIds.includes(trip.routeId)).map(({ trip }) => trip.id)
+    );
+  }
+  return tripIds;
+};
+
+/** What new events mean for their trips, and for the other children on those buses. */
+export const updateTrips = async (tx, provider, { trips, entries, checkAt }) => {
+  const moved = [];
+  for (const [id, own] of groupBy(entries, ({ trip }) => trip.id)) {
+    const before = trips.get(id);
+    const after = own.reduce(afterEvent, before);
+    if (isDeepStrictEqual(after, before)) continue;
+    const { id: tripId, routeId, ...columns } = after;
+    await tx.db.updateTable('trips').set(columns).where('id', '=', tripId).execute();
+    if (after.state !== before.state) moved.push(after);
+  }
+  if (moved.length > 0) tx.signal('tripsChanged', [provider.id]);
+
+  const check = (ids, condition) => ids.length > 0 && requestChecks(tx, condition, checkAt);
+  const ended = distinct(moved.filter(isOver), 'id');
+  await endTracking(tx, ended);
+  await check(ended, (eb) => eb('wrongTripId', 'in', ended));
+
+  const scanning = await stampRoutes(tx, entries.filter(isScan));
+  await check(scanning, (eb) => eb('tripId', 'in', scanning));
+
+  const droppingOff = entries
+    .filter(({ type, trip }) => type === 'dropped_off' && trip.direction === 'dropoff')
+    .map(({ trip }) => trip.id);
+  await check(droppingOff, (eb) => eb('tripId', 'in', droppingOff).and('statusEvent', 'is', null));
+};

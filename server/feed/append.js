@@ -1,0 +1,66 @@
+import { distinct, groupBy } from '../collections.js';
+import { insertRows, lockRows } from '../db/rows.js';
+
+/**
+ * Numbers frames from each parent's own counter, which stays locked until commit, so a parent's
+ * numbers commit in order and without gaps.
+ *
+ * @param {{parentId: string, kind: string, childId?: string, data: object | Function}[]} frames
+ *   `data` may be a function of the frame's number.
+ */
+export const appendFrames = async (tx, frames) => {
+  if (frames.length === 0) return;
+  const parents = await lockRows(tx.db, 'parents', distinct(frames, 'parentId'))
+    .select(['id', 'feedSeq'])
+    .execute();
+  const framesOf = groupBy(frames, ({ parentId }) => parentId);
+  const createdAt = tx.now();
+
+  const rows = parents.flatMap(({ id: parentId, feedSeq }) =>
+    framesOf.get(parentId).map(({ kind, childId = null, data }, index) => {
+      const seq = feedSeq + index + 1;
+      const content = typeof data === 'function' ? data(seq) : data;
+      return { parentId, seq, kind, childId, createdAt, data: JSON.stringify(content) };
+    })
+  );
+  await insertRows(tx.db, 'feed', rows);
+  for (const [added, same] of groupBy(parents, ({ id }) => framesOf.get(id).length)) {
+    await tx.db
+      .updateTable('parents')
+      .set((eb) => ({ feedSeq: eb('feedSeq', '+', added) }))
+      .where('id', 'in', distinct(same, 'id'))
+      .execute();
+  }
+  tx.signal('framesAdded', distinct(parents, 'id'));
+};
+
+export const refreshFrame = (parentId) => ({ parentId, kind: 'refresh', data: {} });
+
+/** Tells these parents' apps to reload. One who has never opened the app has nothing to reload. */
+export const askToRefresh = async (tx, parentIds) => {
+  const parents = await tx.db
+    .selectFrom('parents')
+    .select('id')
+    .where('id', 'in', parentIds)
+    .where('acceptedAt', 'is not', null)
+    .execute();
+  await appendFrames(
+    tx,
+    parents.map(({ id }) => refreshFrame(id))
+  );
+};
+
+const MAX_RESENT_ROWS = 50;
+
+/** Sends a parent's changed rows again, or one `refresh` in place of very many. */
+export const resendRows = (tx, parentId, frames) =>
+  appendFrames(tx, frames.length > MAX_RESENT_ROWS ? [refreshFrame(parentId)] : frames);
+
+/** Blanks what a parent's feed holds about a child, keeping its numbers. */
+export const blankFramesAbout = (tx, { parentId, childId }) =>
+  tx.db
+    .updateTable('feed')
+    .set({ kind: 'refresh', childId: null, data: '{}' })
+    .where('parentId', '=', parentId)
+    .where('childId', '=', childId)
+    .execute();

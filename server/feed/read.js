@@ -1,0 +1,59 @@
+import { sql } from 'kysely';
+
+import { concernsOwnChild } from '../access/guardianship.js';
+import { toIso } from '../instants.js';
+import { Refusal } from '../refusals.js';
+import { attachRoutes } from '../rides/rideView.js';
+
+const SYNC_PAGE = 500;
+
+/**
+ * The frames past each `[parentId, seq]` cursor, in order, each as `json` to send. What the parent
+ * may no longer see comes as `refresh`. Rides are stored without their route, which is large.
+ */
+export const readFrames = async (db, cursors, limit) => {
+  const pairs = cursors.map(([parentId, seq]) => sql`(${parentId}, cast(${seq} as bigint))`);
+  const rows = await db
+    .with('cursors(parentId, after)', () => sql`(values ${sql.join(pairs)})`)
+    .selectFrom('cursors')
+    .innerJoin('feed', (join) =>
+      join.onRef('feed.parentId', '=', 'cursors.parentId').onRef('feed.seq', '>', 'cursors.after')
+    )
+    .innerJoin('parents', 'parents.id', 'cursors.parentId')
+    .innerJoin('providers', 'providers.id', 'parents.providerId')
+    .select(['feed.parentId', 'seq', 'kind', 'data', 'feed.createdAt', 'messagingEnabled'])
+    .select((eb) => concernsOwnChild('feed')(eb).as('visible'))
+    .orderBy('feed.parentId')
+    .orderBy('seq')
+    .limit(limit)
+    .execute();
+
+  const frames = rows.map(({ visible, messagingEnabled, ...frame }) => {
+    const shown = visible && (messagingEnabled || frame.kind !== 'message');
+    if (!shown) return { ...frame, kind: 'refresh', data: '{}' };
+    return frame.kind === 'ride' ? { ...frame, ride: JSON.parse(frame.data) } : frame;
+  });
+  await attachRoutes(
+    db,
+    frames.flatMap(({ ride }) => ride ?? [])
+  );
+  for (const frame of frames) {
+    const data = frame.ride ? JSON.stringify(frame.ride) : frame.data;
+    frame.json = `{"kind":"${frame.kind}","seq":${frame.seq},"data":${data}}`;
+  }
+  return frames;
+};
+
+/** The reply to `/me/sync`, as JSON text: the frames are already serialised. */
+export const syncFrames = async ({ db }, parent, after) => {
+  const frames =
+    after < parent.feedSeq ? await readFrames(db, [[parent.id, after]], SYNC_PAGE) : [];
+  const isUnbroken = frames.length > 0 && frames.at(-1).seq === after + frames.length;
+  if (after !== parent.feedSeq && !isUnbroken) {
+    throw new Refusal(410, 'cursor_expired', 'after is no longer in the feed: reload everything.');
+  }
+  const seq = after + frames.length;
+  return `{"frames":[${frames.map(({ json }) => json)}],"seq":${seq},"more":${seq < parent.feedSeq}}`;
+};
+
+export const cursorOf = (seq, now) => ({ seq, now: toIso(now) });

@@ -1,0 +1,44 @@
+import { attachRoutes, eventView, rideView } from './rideView.js';
+import { RIDE_RANGE_MAX_DAYS } from '../../rules/limits.js';
+import { byOccurrence } from '../../rules/rideStatus.js';
+import { daysBetween } from '../../rules/time.js';
+import { findVisibleRide, visibleRides } from '../access/guardianship.js';
+import { readWithFacts } from '../db/rows.js';
+import { invalid } from '../refusals.js';
+
+export const checkDateRange = ({ from, to }) => {
+  const days = daysBetween(from, to) + 1;
+  if (!(days >= 1)) throw invalid('from and to must both be given, with from not after to.');
+  if (days > RIDE_RANGE_MAX_DAYS) {
+    throw invalid(`from and to may span at most ${RIDE_RANGE_MAX_DAYS} days.`);
+  }
+};
+
+export const listRides = async ({ db }, parent, range) => {
+  checkDateRange(range);
+  const rides = await visibleRides(db, parent.id)
+    .where('rides.date', '>=', range.from)
+    .where('rides.date', '<=', range.to)
+    .orderBy('rides.date')
+    .orderBy('scheduledTime')
+    .orderBy('rides.id')
+    .execute();
+  return attachRoutes(
+    db,
+    rides.map((ride) => rideView(ride, parent.id))
+  );
+};
+
+export const readRide = async ({ db }, parent, rideId) => {
+  const ride = await findVisibleRide(db, parent.id, rideId);
+  const [view] = await attachRoutes(db, [rideView(ride, parent.id)]);
+  return view;
+};
+
+export const loadEvents = (db, rideIds) =>
+  readWithFacts(db.selectFrom('rideEvents').where('rideId', 'in', rideIds));
+
+export const listRideEvents = async ({ db }, parent, rideId) => {
+  await findVisibleRide(db, parent.id, rideId);
+  return (await loadEvents(db, [rideId])).sort(byOccurrence).map(eventView);
+};

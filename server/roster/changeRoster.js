@@ -1,0 +1,73 @@
+import { RosterNews } from './RosterNews.js';
+import { endGuardianships } from './endGuardianships.js';
+import { lockOwn } from './lockOwn.js';
+import { saveChildren } from './saveChildren.js';
+import { saveParents } from './saveParents.js';
+import { saveRoutes } from './saveRoutes.js';
+import { saveStaff } from './saveStaff.js';
+import { saveTrips } from './saveTrips.js';
+import { ROSTER_LISTS } from './schemas.js';
+import { resetSignIn } from '../auth/codes.js';
+import { endSessions } from '../auth/sessions.js';
+import { lockRows } from '../db/rows.js';
+import { transact } from '../db/transact.js';
+
+/** All or nothing, and one at a time for a provider. Parents are told at the end. */
+const changeRoster = (context, provider, change, telling) =>
+  transact(context, async (tx) => {
+    await lockRows(tx.db, 'providers', [provider.id]).select('id').execute();
+    const news = new RosterNews(tx, provider);
+    await change(tx, news);
+    await news.tell(telling);
+  });
+
+export const saveRoster = async (context, provider, roster) => {
+  const saveAll = async (tx, news) => {
+    if (roster.parents) await saveParents(tx, provider, roster, news);
+    if (roster.children) await saveChildren(tx, provider, roster, news);
+    if (roster.staff) await saveStaff(tx, provider, roster, news);
+    if (roster.routes) await saveRoutes(tx, provider, roster, news);
+    if (roster.trips || roster.removeTrips) await saveTrips(tx, provider, roster, news);
+  };
+  await changeRoster(context, provider, saveAll, roster);
+  return Object.fromEntries(ROSTER_LISTS.map((list) => [list, roster[list]?.length ?? 0]));
+};
+
+export const removeTrip = (context, provider, id) =>
+  changeRoster(context, provider, async (tx, news) => {
+    await lockOwn(tx, 'trips', provider, id);
+    await saveTrips(tx, provider, { removeTrips: [id] }, news);
+  });
+
+/** Removes a parent or a child; the tables' foreign keys take all that was stored about them. */
+export const removePerson = (context, provider, table, externalId) =>
+  changeRoster(context, provider, async (tx, news) => {
+    const { id } = await lockOwn(tx, table, provider, externalId);
+    const isParent = table === 'parents';
+    const links = await tx.db
+      .selectFrom('guardianships')
+      .selectAll()
+      .where(isParent ? 'parentId' : 'childId', '=', id)
+      .execute();
+    await endGuardianships(tx, provider, links, news);
+    if (isParent) {
+      // The provider must still learn that their skips no longer stand, but not from whom.
+      await tx.db
+        .updateTable('inboxItems')
+        .set({ parentId: null })
+        .where('parentId', '=', id)
+        .where('kind', '=', 'decision')
+        .where('data', 'like', '%"decision":null%')
+        .execute();
+      tx.signal('accessChanged', [id]);
+    }
+    await tx.db.deleteFrom(table).where('id', '=', id).execute();
+  });
+
+const forParent = (act) => (context, provider, externalId) =>
+  transact(context, async (tx) =>
+    act(tx, [(await lockOwn(tx, 'parents', provider, externalId)).id])
+  );
+
+export const endParentSessions = forParent(endSessions);
+export const clearCodeLock = forParent(({ db }, parentIds) => resetSignIn(db, parentIds));

@@ -1,0 +1,113 @@
+import { groupBy } from '../collections.js';
+import { checkDateRange } from '../rides/readRides.js';
+
+const withoutNulls = (row) =>
+  Object.fromEntries(Object.entries(row).filter(([, value]) => value !== null));
+
+const ownRows = (db, provider, table, columns) =>
+  db
+    .selectFrom(table)
+    .select([`${table}.externalId as id`, ...columns])
+    .where(`${table}.providerId`, '=', provider.id)
+    .orderBy(`${table}.id`);
+
+const readChildren = async (db, provider) => {
+  const rows = await ownRows(db, provider, 'children', [
+    'firstName',
+    'schoolName',
+    'parents.externalId as parentId',
+  ])
+    .leftJoin('guardianships', 'guardianships.childId', 'children.id')
+    .leftJoin('parents', 'parents.id', 'guardianships.parentId')
+    .orderBy('parents.id')
+    .execute();
+  return [...groupBy(rows, ({ id }) => id).values()].map((same) => ({
+    ...same[0],
+    parentIds: same.flatMap(({ parentId }) => parentId ?? []),
+  }));
+};
+
+const readStops = (db, provider) =>
+  db
+    .selectFrom('routes')
+    .innerJoin('stops', 'stops.routeId', 'routes.id')
+    .select([
+      'stops.id as uuid',
+      'stops.externalId as id',
+      'routes.externalId as route',
+      'stops.name',
+      'lat',
+      'lng',
+      'sequence',
+      'retired',
+    ])
+    .where('providerId', '=', provider.id)
+    .orderBy('sequence')
+    .execute();
+
+const readRoutes = async (db, provider, stops) => {
+  const stopsOf = groupBy(
+    stops.filter(({ retired }) => !retired),
+    ({ route }) => route
+  );
+  const routes = await ownRows(db, provider, 'routes', ['name', 'polyline', 'scans']).execute();
+  return routes.map((route) => ({ ...route, stops: stopsOf.get(route.id) ?? [] }));
+};
+
+const readTrips = async (db, provider, { from, to }, stops) => {
+  const inRange = (columns) =>
+    ownRows(db, provider, 'trips', columns)
+      .where('trips.date', '>=', from)
+      .where('trips.date', '<=', to);
+  const trips = await inRange([
+    'trips.date',
+    'direction',
+    'vehicleNumber',
+    'state',
+    'hasStopTimes',
+    'timetable',
+  ])
+    .innerJoin('routes', 'routes.id', 'trips.routeId')
+    .innerJoin('staff as driver', 'driver.id', 'trips.driverId')
+    .leftJoin('staff as aide', 'aide.id', 'trips.aideId')
+    .select([
+      'routes.externalId as routeId',
+      'driver.externalId as driverId',
+      'aide.externalId as aideId',
+    ])
+    .execute();
+  const rides = await inRange(['children.externalId as childId', 'stopId', 'scheduledTime'])
+    .innerJoin('rides', 'rides.tripId', 'trips.id')
+    .innerJoin('children', 'children.id', 'rides.childId')
+    .orderBy('rides.id')
+    .execute();
+
+  const stopIds = new Map(stops.map(({ uuid, id }) => [uuid, id]));
+  const atOwnStop = (item) => ({ ...item, stopId: stopIds.get(item.stopId) });
+  const ridesOf = groupBy(rides, ({ id }) => id);
+  return trips.map((trip) =>
+    withoutNulls({
+      ...trip,
+      rides: (ridesOf.get(trip.id) ?? []).map(atOwnStop),
+      stopTimes: trip.hasStopTimes ? JSON.parse(trip.timetable).map(atOwnStop) : null,
+    })
+  );
+};
+
+/** The roster in the form that it is posted in; the reply's schema drops the working columns. */
+export const readRoster = async ({ db }, provider, { only, ...range }) => {
+  const hasRange = range.from || range.to;
+  if (hasRange) checkDateRange(range);
+  const stops = await readStops(db, provider);
+  const trips = hasRange ? await readTrips(db, provider, range, stops) : [];
+  if (only === 'trips') return { parents: [], children: [], staff: [], routes: [], trips };
+  return {
+    parents: await ownRows(db, provider, 'parents', ['phone', 'displayName']).execute(),
+    children: await readChildren(db, provider),
+    staff: (await ownRows(db, provider, 'staff', ['role', 'firstName', 'photoUrl']).execute()).map(
+      withoutNulls
+    ),
+    routes: await readRoutes(db, provider, stops),
+    trips,
+  };
+};

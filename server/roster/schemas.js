@@ -1,0 +1,83 @@
+import {
+  batch,
+  boolean,
+  count,
+  date,
+  direction,
+  formatted,
+  id,
+  integer,
+  latitude,
+  list,
+  longitude,
+  name,
+  object,
+  oneOf,
+  onlyThese,
+  orNull,
+  phone,
+  string,
+  text,
+  time,
+} from '../http/schemas.js';
+
+const MAX_STOPS = 400;
+const MAX_RIDERS = 500;
+
+const stop = object({ id, name, lat: latitude, lng: longitude, sequence: integer(0, 1_000_000) });
+
+const lists = {
+  parents: batch(object({ id, phone, displayName: name })),
+  children: batch(object({ id, firstName: name, schoolName: name, parentIds: list(id, 20) })),
+  staff: batch(
+    object(
+      { id, role: oneOf(['driver', 'aide']), firstName: name },
+      { photoUrl: orNull(formatted('web-address', 2000)) }
+    )
+  ),
+  routes: batch(
+    object(
+      { id, name, polyline: text(100_000), stops: list(stop, MAX_STOPS) },
+      { scans: oneOf(['auto', 'both', 'board', 'none']) }
+    )
+  ),
+  trips: batch(
+    object(
+      {
+        id,
+        routeId: id,
+        date,
+        direction,
+        vehicleNumber: id,
+        driverId: id,
+        rides: list(object({ childId: id, stopId: id, scheduledTime: time }), MAX_RIDERS),
+      },
+      {
+        aideId: orNull(id),
+        stopTimes: orNull(list(object({ stopId: id, time }), MAX_STOPS)),
+        state: { ...string, description: 'Only in replies: events move it.' },
+      }
+    )
+  ),
+};
+
+export const ROSTER_LISTS = Object.keys(lists);
+
+export const rosterSchema = object(lists);
+
+export const rosterChangeSchema = onlyThese({
+  ...lists,
+  removeTrips: batch(id),
+  skipStarted: { ...boolean, description: 'Leave trips that have started as they are.' },
+  changeId: { ...text(200), description: 'Calls that share it alert about each child once.' },
+  changeDone: { ...boolean, description: 'This is the last call with its changeId.' },
+  rideChanges: {
+    type: 'object',
+    additionalProperties: count,
+    description: "By child id, how many rides the changeId's calls change in all.",
+  },
+});
+
+export const rosterCountsSchema = object(
+  Object.fromEntries(ROSTER_LISTS.map((key) => [key, count]))
+);

@@ -1,0 +1,38 @@
+import { selectTrips, withPlans } from './plans.js';
+import { SECOND } from '../../rules/durations.js';
+import { positionFreshness } from '../../rules/positionAge.js';
+import { findVisibleRide } from '../access/guardianship.js';
+import { estimateArrival } from '../eta/estimate.js';
+import { hasPassed } from '../eta/progress.js';
+import { toIso } from '../instants.js';
+import { Refusal } from '../refusals.js';
+
+const REASONS = {
+  not_active: 'The ride is not active.',
+  no_position: 'The bus has sent no position in the last 5 minutes.',
+  off_route: 'The bus is off its route.',
+  stop_passed: 'The bus has passed the stop.',
+};
+
+const noEta = (code, details) => Object.assign(new Refusal(409, code, REASONS[code]), { details });
+
+export const readEta = async ({ db, now, tracks }, parent, rideId) => {
+  const { state, tripId, stopId } = await findVisibleRide(db, parent.id, rideId);
+  if (state !== 'active') throw noEta('not_active');
+  const track = (await tracks.latest(db, [tripId])).get(tripId);
+  if (!track || positionFreshness(track.fix.recordedAt, now()) === 'unavailable')
+    throw noEta('no_position');
+
+  const [{ plan }] = await withPlans(
+    db,
+    await selectTrips(db).where('trips.id', '=', tripId).execute()
+  );
+  const { seconds, refusal } = estimateArrival(plan, track.progress, stopId);
+  if (refusal) throw noEta(refusal, { passed: hasPassed(plan, track.progress, stopId) });
+  const { recordedAt } = track.fix;
+  return {
+    seconds,
+    arrivesAt: toIso(recordedAt + seconds * SECOND),
+    recordedAt: toIso(recordedAt),
+  };
+};

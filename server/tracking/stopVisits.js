@@ -1,0 +1,62 @@
+import CheapRuler from 'cheap-ruler';
+
+import { MINUTE, SECOND } from '../../rules/durations.js';
+import { hasPassed } from '../eta/progress.js';
+
+const NEAR_METRES = 150;
+/** Between fixes this far apart, the bus may have been anywhere; on its route, round any corner. */
+const BLIND_GAP_MS = { anywhere: 3 * MINUTE, onRoute: 45 * SECOND };
+const [NOT_SEEN_NEAR, MAY_HAVE_COME] = ['-', '+'];
+
+const pointOf = ({ lat, lng }) => [lng, lat];
+
+const isBlind = (before, fix, progress) => {
+  if (!before) return true;
+  const isOnRoute = !before.progress.offRoute && !progress.offRoute;
+  return (
+    fix.recordedAt - before.fix.recordedAt >
+    (isOnRoute ? BLIND_GAP_MS.onRoute : BLIND_GAP_MS.anywhere)
+  );
+};
+
+/**
+ * What a fix adds to the record of a trip's stops, which is in route order: `passedAt`, the first
+ * fix beyond each stop that is behind the bus, and `visits`, a character a stop.
+ */
+export const recordVisits = (plan, before, fix, progress) => {
+  const ruler = new CheapRuler(fix.lat, 'meters');
+  const [from, to] = [pointOf(before?.fix ?? fix), pointOf(fix)];
+  const passedAt = [];
+  let visits = '';
+  for (const [index, stop] of plan.course.stops.entries()) {
+    const isPassed = passedAt.length === index && hasPassed(plan, progress, stop.id);
+    if (isPassed) passedAt.push(before?.passedAt[index] ?? fix.recordedAt);
+    const mayHaveCome =
+      before?.visits[index] === MAY_HAVE_COME ||
+      (passedAt[index] === fix.recordedAt && isBlind(before, fix, progress)) ||
+      ruler.pointToSegmentDistance(pointOf(stop), from, to) <= NEAR_METRES;
+    visits += mayHaveCome ? MAY_HAVE_COME : NOT_SEEN_NEAR;
+  }
+  return { passedAt, visits };
+};
+
+/** How long ago, by the fixes' own times, the bus went past a stop; -1 if it has not. */
+export const timePastStop = (plan, track, stopId) => {
+  const passedAt = track?.passedAt[plan.course.stops.findIndex(({ id }) => id === stopId)];
+  return passedAt === undefined ? -1 : track.fix.recordedAt - passedAt;
+};
+
+/**
+ * The stops that the tracker shows the bus did not come to: among those behind it or, where it was
+ * still reporting at `endedAt`, among all.
+ */
+export const missedStopIds = (plan, track, endedAt = Infinity) => {
+  if (!track) return [];
+  const isTrackedToEnd = endedAt - track.fix.recordedAt <= BLIND_GAP_MS.anywhere;
+  return plan.course.stops
+    .filter(
+      (stop, index) =>
+        track.visits[index] === NOT_SEEN_NEAR && (isTrackedToEnd || index < track.passedAt.length)
+    )
+    .map(({ id }) => id);
+};

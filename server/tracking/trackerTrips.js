@@ -1,0 +1,77 @@
+import { findFixFault } from './followFix.js';
+import { HOUR, MINUTE } from '../../rules/durations.js';
+import { groupBy } from '../collections.js';
+import { acceptEvents } from '../events/acceptEvents.js';
+import { BY_TRACKER } from '../events/recordOnRide.js';
+import { scheduledInstant, toIso } from '../instants.js';
+
+const EARLIEST_START_MS = 20 * MINUTE;
+const LATEST_END_MS = HOUR;
+const AT_LAST_STOP_METRES = 50;
+
+const windowOf = ({ date, firstTime, lastTime }, timezone) => ({
+  opensAt: scheduledInstant(date, firstTime, timezone) - EARLIEST_START_MS,
+  closesAt: scheduledInstant(date, lastTime, timezone) + LATEST_END_MS,
+});
+
+// The id is the trip's, so the event counts once however many fixes or nodes raise it.
+const postEvents = async (context, type, moments) => {
+  for (const [id, own] of groupBy(moments, ({ trip }) => trip.providerId)) {
+    const events = own.map(({ trip, at }) => ({
+      id: `tracker ${type} ${trip.id}`,
+      tripId: trip.externalId,
+      type,
+      at: toIso(at),
+      [BY_TRACKER]: true,
+    }));
+    await acceptEvents(context, { id }, events);
+  }
+};
+
+export const completeTrips = (context, moments) => postEvents(context, 'route_completed', moments);
+
+/** Starts the trip that each idle bus is due on. Of two, the one whose first stop is nearer in time. */
+export const startDueTrips = (context, { timezone }, entries) => {
+  const started = new Map();
+  for (const { fix, candidates, vehicleNumber } of entries) {
+    const { recordedAt } = fix;
+    const lateness = (trip) =>
+      Math.abs(recordedAt - windowOf(trip, timezone).opensAt - EARLIEST_START_MS);
+    const [trip] = candidates
+      .filter((candidate) => candidate.state === 'scheduled' && candidate.firstTime)
+      .filter((candidate) => !vehicleNumber || candidate.vehicleNumber === vehicleNumber)
+      .filter((candidate) => {
+        const { opensAt, closesAt } = windowOf(candidate, timezone);
+        return recordedAt >= opensAt && context.now() < closesAt;
+      })
+      .sort((a, b) => lateness(a) - lateness(b));
+    if (trip && !findFixFault(fix, context.now()) && !started.has(trip.vehicleNumber)) {
+      started.set(trip.vehicleNumber, { trip, at: recordedAt });
+    }
+  }
+  return postEvents(context, 'route_started', [...started.values()]);
+};
+
+/** The bus must have come along its route: one that is parked at the school has not arrived. */
+export const reachesLastStop = (plan, before, track) => {
+  const finish = plan.course.stops.at(-1)?.metres - AT_LAST_STOP_METRES;
+  const wasOnItsWay = before?.progress.metres != null && before.progress.metres < finish;
+  return wasOnItsWay && !track.progress.offRoute && track.progress.metres >= finish;
+};
+
+export const completeOverdueTrips = async (context) => {
+  const trips = await context.db
+    .selectFrom('trips')
+    .innerJoin('providers', 'providers.id', 'trips.providerId')
+    .select(['trips.id', 'providerId', 'externalId', 'date', 'firstTime', 'lastTime', 'timezone'])
+    .where('activeSince', 'is not', null)
+    .where('lastTime', 'is not', null)
+    .where('tripsFromTracker', '=', 1)
+    .execute();
+  const now = context.now();
+  const overdue = trips.filter((trip) => now >= windowOf(trip, trip.timezone).closesAt);
+  await completeTrips(
+    context,
+    overdue.map((trip) => ({ trip, at: now }))
+  );
+};
