@@ -19,7 +19,8 @@ export const createOutbox = (client) => {
 
   return {
     unsent,
-    holdsReplyTo: (conversation) => [...unsent].some((reply) => reply.conversation === conversation),
+    holdsReplyTo: (conversation) =>
+      [...unsent].some((reply) => reply.conversation === conversation),
     drained: () => queue,
     markRead: ({ parentId }) => enqueue('/provider/messages/read', { parentId }),
 
