@@ -1,6 +1,6 @@
 import { defineConfig } from 'playwright/test';
 
-import { findChromium } from './tests/browser/support/chromium.js';
+import { PROGRAMS } from './tests/support/programs.js';
 
 export default defineConfig({
   testDir: 'tests/browser',
@@ -11,5 +11,5 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
-  use: { actionTimeout: 20_000, launchOptions: { executablePath: findChromium() } },
+  use: { actionTimeout: 20_000, launchOptions: { executablePath: PROGRAMS.chromium.path } },
 });

@@ -4,7 +4,7 @@ import { chromium } from 'playwright';
 
 import { inProject, runStep } from './project.js';
 import { SCENES, stageMorning } from './screenshots/scenes.js';
-import { findChromium } from '../tests/browser/support/chromium.js';
+import { PROGRAMS } from '../tests/support/programs.js';
 
 const FOLDER = 'docs/screenshots';
 const TABLE = /(<!-- screenshots -->)[^]*(<!-- \/screenshots -->)/;
@@ -30,8 +30,9 @@ const rewriteTable = () => {
   runStep(process.execPath, ['node_modules/prettier/bin/prettier.cjs', '--write', 'README.md']);
 };
 
+if (!PROGRAMS.chromium.path) throw new Error(PROGRAMS.chromium.missing);
 runStep(process.execPath, ['scripts/buildWeb.js']);
-const browser = await chromium.launch({ executablePath: findChromium() });
+const browser = await chromium.launch({ executablePath: PROGRAMS.chromium.path });
 const stage = await stageMorning(browser);
 try {
   for (const { file, show } of SCENES) {

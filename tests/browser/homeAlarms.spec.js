@@ -93,7 +93,7 @@ test('a late scan resolves a missing boarding, on the card and in the inbox', as
 test('a wrong bus shows on the card with its alert turned off', async ({ phone, world }) => {
   const ana = await world.signIn('ana');
   await ana.put('/me/alert-preferences', [{ type: 'boarded', enabled: false }]);
-  await world.addTrip({ id: 'other', vehicleNumber: '7', rides: [] });
+  await world.addTrip({ id: 'other', vehicleNumber: '7', riders: [] });
   await phone.signIn(world.phones.ana);
 
   await world.event('boarded', { ...MAYA, tripId: 'other' });

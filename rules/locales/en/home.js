@@ -1,7 +1,6 @@
 const stage = (headline, detail) => ({ headline, detail });
 
 export default {
-  title: 'Today · {{day}}',
   settings: 'Settings',
   calendar: 'Calendar',
   alerts: 'Alerts',
@@ -32,8 +31,9 @@ export default {
     onTheWay: {
       headline_pickup: 'Bus on the way',
       headline_dropoff: 'Route started',
-      detail_pickup: 'Bus {{bus}} is due at {{stop}} at {{time}}.',
-      detail_dropoff: 'No boarding recorded so far. Bus {{bus}} is due at {{stop}} at {{time}}.',
+      detail_pickup: 'Bus {{bus}}, scheduled for {{time}} at {{stop}}.',
+      detail_dropoff:
+        'No boarding recorded so far. Bus {{bus}}, scheduled for {{time}} at {{stop}}.',
     },
     onBoard: stage('On the bus since {{time}}', 'Boarded bus {{bus}}{{atPlace}}.'),
     droppedOff: stage('Dropped off at {{time}}', 'Got off bus {{bus}}{{atPlace}}.'),

@@ -1,7 +1,6 @@
 const stage = (headline, detail) => ({ headline, detail });
 
 export default {
-  title: 'Hoy · {{day}}',
   settings: 'Ajustes',
   calendar: 'Calendario',
   alerts: 'Alertas',
@@ -32,9 +31,9 @@ export default {
     onTheWay: {
       headline_pickup: 'Autobús en camino',
       headline_dropoff: 'Ruta iniciada',
-      detail_pickup: 'El autobús {{bus}} está previsto en {{stop}} a {{time}}.',
+      detail_pickup: 'Autobús {{bus}}, programado a {{time}} en {{stop}}.',
       detail_dropoff:
-        'Aún no consta que haya subido. El autobús {{bus}} está previsto en {{stop}} a {{time}}.',
+        'Aún no consta que haya subido. Autobús {{bus}}, programado a {{time}} en {{stop}}.',
     },
     onBoard: stage('A bordo desde {{time}}', 'Subió al autobús {{bus}}{{atPlace}}.'),
     droppedOff: stage('Bajó a {{time}}', 'Bajó del autobús {{bus}}{{atPlace}}.'),

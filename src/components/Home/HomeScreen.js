@@ -1,6 +1,7 @@
 import { useAtomValue } from 'jotai';
 import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import ChildCards from './components/ChildCards.js';
 import FailedDecision from '../shared/FailedDecision.js';
@@ -17,18 +18,26 @@ import AppBadge from '../shared/AppBadge.js';
 import Screen from '../shared/Screen.js';
 import { usePullToRefresh } from '../shared/usePullToRefresh.js';
 
+const MIN_WIDTH_FOR_DATE = 340;
+
 const HomeScreen = ({ navigation }) => {
   const { t, i18n } = useTranslation();
   const today = useAtomValue(todayAtom);
   const pinnedRides = useAtomValue(pinnedRidesAtom);
   const failures = useAtomValue(failedDecisionsAtom);
   const refreshControl = usePullToRefresh();
+  const { width, fontScale } = useWindowDimensions();
+  const hasRoomForDate = width / fontScale > MIN_WIDTH_FOR_DATE;
   useNotificationTaps();
 
   return (
     <Screen
       scroll
-      title={t('home.title', { day: formatDay(today, i18n.language) })}
+      title={
+        hasRoomForDate
+          ? `${t('common.today')} · ${formatDay(today, i18n.language)}`
+          : t('common.today')
+      }
       leading={<AppBadge />}
       action={{
         icon: 'cog',

@@ -10,7 +10,7 @@ const NoticeScreen = () => {
   return (
     <Screen scroll title={t('notice.screen.title')}>
       <LanguageSwitch />
-      <FullNotice />
+      <FullNotice withCallButton />
     </Screen>
   );
 };

@@ -4,28 +4,23 @@ import { StyleSheet, View } from 'react-native';
 import LeadRide from './LeadRide.js';
 import NoRides from './NoRides.js';
 import OtherRide from './OtherRide.js';
-import { SECOND } from '../../../../rules/durations.js';
-import { leadRide } from '../../../../rules/leadRide.js';
-import { useNow } from '../../../state/clock.js';
 import { layout } from '../../../styles/theme.js';
 
 /** One child's day: the ride that matters now in full, and the others in a line each. */
-const ChildCard = ({ child, rides }) => {
-  const lead = leadRide(rides, useNow(5 * SECOND));
-  return (
-    <View testID={`card-${child.firstName}`} style={styles.card}>
-      {lead ? <LeadRide child={child} ride={lead} /> : <NoRides child={child} />}
-      {rides
-        .filter((ride) => ride !== lead)
-        .map((ride) => (
-          <OtherRide key={ride.id} child={child} ride={ride} />
-        ))}
-    </View>
-  );
-};
+const ChildCard = ({ child, lead, rides }) => (
+  <View testID={`card-${child.firstName}`} style={styles.card}>
+    {lead ? <LeadRide child={child} ride={lead} /> : <NoRides child={child} />}
+    {rides
+      .filter((ride) => ride !== lead)
+      .map((ride) => (
+        <OtherRide key={ride.id} child={child} ride={ride} />
+      ))}
+  </View>
+);
 
 ChildCard.propTypes = {
   child: PropTypes.object.isRequired,
+  lead: PropTypes.object,
   rides: PropTypes.arrayOf(PropTypes.object).isRequired,
 };
 

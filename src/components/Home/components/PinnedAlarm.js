@@ -23,7 +23,7 @@ const PinnedAlarm = ({ ride }) => {
     <View testID="pinned-alarm" role="alert" style={styles.card}>
       <View style={styles.header}>
         <Icon name="alert" size={26} color={colors.inverse} />
-        <AppText variant="title" tone="inverse" heading={2} style={layout.fill}>
+        <AppText variant="heading" tone="inverse" heading={2} style={layout.fill}>
           {title}
         </AppText>
         <IconButton
@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
   header: {
     ...layout.row,
     gap: space.sm,
-    paddingVertical: space.sm,
+    paddingVertical: space.xs,
     paddingLeft: space.md,
     backgroundColor: colors.danger,
   },

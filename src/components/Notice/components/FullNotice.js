@@ -1,3 +1,4 @@
+import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,7 +14,8 @@ const POINT_ICONS = {
   dispatch: 'message-text-outline',
 };
 
-const FullNotice = () => {
+/** The first run has no call button, which a thumb on its way to Continue could hit. */
+const FullNotice = ({ withCallButton }) => {
   const { t } = useTranslation();
   const { number, advice } = useEmergencyNumber();
   return (
@@ -27,11 +29,13 @@ const FullNotice = () => {
         />
       ))}
       <NoticePoint urgent icon="alarm-light" title={t('notice.emergencyTitle')} body={advice} />
-      {number && <EmergencyCallButton number={number} />}
+      {withCallButton && number && <EmergencyCallButton number={number} />}
     </View>
   );
 };
 
-const styles = StyleSheet.create({ card: { ...layout.card, gap: space.md, padding: space.lg } });
+FullNotice.propTypes = { withCallButton: PropTypes.bool };
+
+const styles = StyleSheet.create({ card: { ...layout.card, gap: space.lg, padding: space.lg } });
 
 export default FullNotice;
