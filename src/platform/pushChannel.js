@@ -23,8 +23,6 @@ const CHANNELS = {
 
 const dataOf = (notification) => notification.request.content.data;
 
-const permissionOf = ({ granted, status }) => (granted ? 'granted' : status);
-
 const listen = (subscription) => () => subscription.remove();
 
 /** The local PushChannel: the app raises its own notifications while it runs. */
@@ -47,14 +45,12 @@ export const pushChannel = {
 
   /** @returns {Promise<'granted' | 'denied' | 'undetermined'>} */
   getPermission: async () => {
-    const permission = await Notifications.getPermissionsAsync();
+    const { status, granted, canAskAgain } = await Notifications.getPermissionsAsync();
     // Android 13 reports "denied" before it has ever asked.
-    return !permission.granted && permission.canAskAgain
-      ? 'undetermined'
-      : permissionOf(permission);
+    return !granted && canAskAgain ? 'undetermined' : status;
   },
 
-  requestPermission: async () => permissionOf(await Notifications.requestPermissionsAsync()),
+  requestPermission: async () => (await Notifications.requestPermissionsAsync()).status,
 
   /** @returns {Promise<string | null>} an opaque token, or null without permission */
   register: async () =>

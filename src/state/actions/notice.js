@@ -1,6 +1,7 @@
 import { signOutBecause } from './signOut.js';
 import { NOTICE_VERSION } from '../../../rules/notice.js';
 import { applyWrite } from '../applier/applier.js';
+import { withParentFields } from '../applier/changes.js';
 import { notificationPermissionAtom } from '../atoms/device.js';
 import {
   languageAtom,
@@ -22,7 +23,7 @@ export const acceptNotice = async () => {
   if (unasked && store.get(neverAcceptedAtom)) store.set(permissionDueAtom, true);
   await applyWrite(
     () => request('POST', '/me/notice', { body }),
-    (account, parent) => ({ ...account, parent })
+    withParentFields('acceptedAt', 'noticeVersion')
   );
   store.set(newNoticeDueAtom, false);
   await saveCache();

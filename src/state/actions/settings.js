@@ -1,6 +1,6 @@
 import { shareJsonFile } from '../../platform/files';
 import { applyWrite } from '../applier/applier.js';
-import { pickEntries, withPreferences } from '../applier/changes.js';
+import { pickEntries, withParentFields, withPreferences } from '../applier/changes.js';
 import { changingSettingsAtom } from '../atoms/account.js';
 import { savedLanguage } from '../cache/device.js';
 import { currentSession, get, request } from '../network/api.js';
@@ -33,7 +33,7 @@ const changeParent = (name, value) =>
     name,
     value,
     () => request('PATCH', '/me', { body: { [name]: value } }),
-    (account, parent) => ({ ...account, parent })
+    withParentFields(name)
   );
 
 export const setPreference = (type, enabled) =>

@@ -70,6 +70,17 @@ export const withChildren = (account, incoming) => {
   return { ...account, children: children.map(colored) };
 };
 
+/** Takes from a write's reply only what that write set: another may have overtaken it. */
+export const withParentFields =
+  (...names) =>
+  (account, saved) => ({
+    ...account,
+    parent: {
+      ...(account.parent ?? saved),
+      ...pickEntries(saved, (_, key) => names.includes(key)),
+    },
+  });
+
 export const withPreferences = (account, list) => ({
   ...account,
   preferences: Object.fromEntries(list.map(({ type, enabled }) => [type, enabled])),

@@ -1,5 +1,5 @@
 import { applyRead, applyWrite } from '../applier/applier.js';
-import { withDecision, withFrame, withRides } from '../applier/changes.js';
+import { withDecision, withFrame, withParentFields, withRides } from '../applier/changes.js';
 import { markRead } from '../applier/lists.js';
 import { get, request } from '../network/api.js';
 
@@ -50,10 +50,7 @@ const readThrough = (list) =>
   );
 
 const sendLanguage = ({ language }) =>
-  applyWrite(
-    () => request('PATCH', '/me', { body: { language } }),
-    (account, parent) => ({ ...account, parent })
-  );
+  applyWrite(() => request('PATCH', '/me', { body: { language } }), withParentFields('language'));
 
 /**
  * How each type of outbox item is sent. Items of one lane go in order, and lanes never wait for
