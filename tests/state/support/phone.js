@@ -6,9 +6,9 @@ import { inspect } from 'node:util';
 import { createDevice, fakeModules } from './hardware.js';
 import { createRadio } from './radio.js';
 import { createTimers } from './timers.js';
+import { waitFor } from '../../support/waitFor.js';
 
 const SRC = new URL('../../../src/', import.meta.url);
-const PATIENCE_MS = 30_000;
 
 const inFolder = (folder) => readdirSync(new URL(folder, SRC)).map((file) => folder + file);
 
@@ -38,17 +38,6 @@ register('./moduleHooks.js', import.meta.url, {
 });
 
 globalThis.launches = [];
-
-/** Waits until a function gives something truthy, and returns it. */
-export const until = async (condition) => {
-  const deadline = Date.now() + PATIENCE_MS;
-  for (;;) {
-    const value = await condition();
-    if (value) return value;
-    if (Date.now() > deadline) throw new Error(`Never came true: ${condition}`);
-    await new Promise((resolve) => setTimeout(resolve, 5));
-  }
-};
 
 /** Once the app is killed, whatever it was in the middle of never goes on. */
 const whileAlive = (functions, launch) =>
@@ -94,7 +83,7 @@ export const createPhone = (url, settings) => {
       phone.kill();
       await phone.load();
       phone.app.startApp();
-      if (!device.keychainLocked) await until(() => phone.read('phaseAtom') !== 'starting');
+      if (!device.keychainLocked) await waitFor(() => phone.read('phaseAtom') !== 'starting');
     },
 
     kill: () => {
@@ -111,11 +100,13 @@ export const createPhone = (url, settings) => {
 
     /** Waits until an atom has this value. */
     reaches: (name, value) =>
-      until(() => phone.read(name) === value).catch(() => {
+      waitFor(() => phone.read(name) === value).catch(() => {
         throw new Error(`${name} is ${inspect(phone.read(name))}, not ${inspect(value)}`);
       }),
 
     skip: (ms) => launch.timers.skip(ms),
+
+    stopTimers: () => launch.timers.stop(),
 
     emit: (name, value) => events.emit(name, value),
 

@@ -5,29 +5,48 @@ export const createRadio = () => {
   const radio = {
     /** `METHOD /path` of each request that the app tried. */
     requests: [],
+    underWay: 0,
     sockets: [],
     connected: true,
     /** Handles a request in place of the network; `forward` sends it on. */
     intercept: (_name, forward) => forward(),
-    /** Whether a frame reaches the app. */
-    lets: (_frame, _socket) => true,
+    /** Given a frame and its socket, whether it reaches the app. */
+    lets: () => true,
 
     cut: () => {
       radio.connected = false;
       radio.dropSockets();
     },
     dropSockets: () => radio.sockets.forEach((socket) => socket.terminate()),
+
+    /** The server gets the next such request, and its reply never comes back. */
+    loseNextReplyTo: (start) => {
+      const { intercept } = radio;
+      radio.intercept = async (name, forward) => {
+        if (!name.startsWith(start)) return intercept(name, forward);
+        radio.intercept = intercept;
+        await forward();
+        throw new TypeError('Network request failed');
+      };
+    },
+
     count: (name) => radio.requests.filter((request) => request.startsWith(name)).length,
 
-    fetch: (url, options) =>
-      new Promise((resolve, reject) => {
-        const { pathname, search } = new URL(url);
-        const name = `${options.method} ${pathname}${search}`;
-        radio.requests.push(name);
+    fetch: (url, options) => {
+      const { pathname, search } = new URL(url);
+      const name = `${options.method} ${pathname}${search}`;
+      radio.requests.push(name);
+      radio.underWay += 1;
+      const forward = async () => {
+        const response = await fetch(url, options);
+        return new Response((await response.text()) || null, response);
+      };
+      return new Promise((resolve, reject) => {
         if (!radio.connected) throw new TypeError('Network request failed');
         options.signal.addEventListener('abort', () => reject(new Error('Aborted')));
-        Promise.resolve(radio.intercept(name, () => fetch(url, options))).then(resolve, reject);
-      }),
+        Promise.resolve(radio.intercept(name, forward)).then(resolve, reject);
+      }).finally(() => setImmediate(() => (radio.underWay -= 1)));
+    },
 
     WebSocket: class extends WebSocket {
       constructor(url) {
