@@ -4,16 +4,6 @@ export const entryOf = (map, key, create) => {
   return map.get(key);
 };
 
-export const indexBy = (items, keyOf) => new Map(items.map((item) => [keyOf(item), item]));
-
-export const byId = (items) => indexBy(items, ({ id }) => id);
-
-export const groupBy = (items, keyOf) => {
-  const groups = new Map();
-  for (const item of items) entryOf(groups, keyOf(item), () => []).push(item);
-  return groups;
-};
-
 /** Splits items, in order, into groups that weigh at most `limit`. A heavier item goes alone. */
 export const pack = (items, limit, weigh) => {
   const groups = [];

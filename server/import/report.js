@@ -1,4 +1,4 @@
-import { byId } from './collections.js';
+import { indexBy } from '../collections.js';
 import { count } from './names.js';
 import { droppedRiders, endedGuardianships } from './plan/losses.js';
 
@@ -38,8 +38,8 @@ const tallySection = (title, counts, label) => ({
 
 const sectionsOf = (plan) => {
   const { lists, stored, tally } = plan;
-  const parents = byId(stored.parents);
-  const children = byId([...stored.children, ...lists.children.map(({ item }) => item)]);
+  const parents = indexBy(stored.parents, 'id');
+  const children = indexBy([...stored.children, ...lists.children.map(({ item }) => item)], 'id');
   const labelChild = (id) => childLabel(children.get(id) ?? { id, firstName: 'Child' });
   const unlinked = endedGuardianships(plan).map(
     ({ child, parentId }) =>

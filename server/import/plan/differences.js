@@ -1,4 +1,4 @@
-import { byId } from '../collections.js';
+import { indexBy } from '../../collections.js';
 
 const asSet = (items, describe = String) => items.map(describe).sort().join('\n');
 
@@ -49,7 +49,7 @@ export const differences = (list, before, after) =>
 
 /** The wanted items that are new or differ, as `{item, before, aspects}`. */
 export const changesIn = (list, storedItems, wantedItems) => {
-  const stored = byId(storedItems);
+  const stored = indexBy(storedItems, 'id');
   return wantedItems.flatMap((item) => {
     const before = stored.get(item.id);
     const aspects = before ? differences(list, before, item) : [];

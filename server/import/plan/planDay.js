@@ -1,7 +1,9 @@
 import { changesIn, differences } from './differences.js';
 import { tripId, wasImported } from './ids.js';
-import { byId, groupBy } from '../collections.js';
+import { groupBy, indexBy } from '../../collections.js';
 import { weekdayOf } from '../term.js';
+
+const isOpen = (trip) => wasImported(trip) && trip.state === 'scheduled' && !trip.started;
 
 const slotOf = (trip, ride) => `${trip.direction} ${ride.childId}`;
 
@@ -67,7 +69,7 @@ const compareRides = (before, after, tally) => {
  * of them is affected. Only scheduled trips of an earlier import are changed.
  */
 export const planDay = (date, patterns, storedTrips, tally) => {
-  const open = byId(storedTrips.filter((trip) => wasImported(trip) && trip.state === 'scheduled'));
+  const open = indexBy(storedTrips.filter(isOpen), 'id');
   const closed = storedTrips.filter(({ id }) => !open.has(id));
   const closedOfRoute = groupBy(closed, ({ routeId }) => routeId);
 
@@ -82,7 +84,9 @@ export const planDay = (date, patterns, storedTrips, tally) => {
       if (standIn.state !== 'cancelled') unreachable.push(trip);
     }
   }
-  const departed = closed.filter(({ state }) => state === 'active' || state === 'completed');
+  const departed = closed.filter(
+    ({ state, started }) => state !== 'cancelled' && (started || state !== 'scheduled')
+  );
   const wanted =
     closed.length > 0 ? holdBackMoves(reachable, { departed, open, unreachable }) : reachable;
 

@@ -1,5 +1,6 @@
 import { newGuardianId } from './ids.js';
-import { byId, entryOf, indexBy } from '../collections.js';
+import { indexBy } from '../../collections.js';
+import { entryOf } from '../collections.js';
 import { nameKey, namesAPerson, namesOverlap } from '../names.js';
 import { unpadded } from '../sheets/gatherFamilies.js';
 
@@ -14,7 +15,7 @@ const childrenByParent = (children) => {
 // Without this, a sheet that lost its zeros would replace every child with a new one.
 const checkLeadingZeros = (sheet, storedChildren) => {
   const absent = [...storedChildren.values()].filter(({ id }) => !sheet.children.has(id));
-  const lookalikes = indexBy(absent, ({ id }) => unpadded(id));
+  const lookalikes = new Map(absent.map((child) => [unpadded(child.id), child]));
   for (const { id, row } of sheet.children.values()) {
     const known = !storedChildren.has(id) && lookalikes.get(unpadded(id));
     if (known && namesOverlap(known.firstName, row.firstName ?? '')) {
@@ -31,8 +32,11 @@ const checkLeadingZeros = (sheet, storedChildren) => {
  * their phone, whoever made it. `handedOver` lists accounts whose phone now is somebody else's.
  */
 export const planFamilies = (sheet, stored) => {
-  const [storedParents, storedChildren] = [byId(stored.parents), byId(stored.children)];
-  const holders = indexBy(stored.parents, ({ phone }) => phone);
+  const [storedParents, storedChildren] = [
+    indexBy(stored.parents, 'id'),
+    indexBy(stored.children, 'id'),
+  ];
+  const holders = indexBy(stored.parents, 'phone');
   const storedChildIds = childrenByParent(stored.children);
   const childIdsOf = (parent) => storedChildIds.get(parent.id) ?? [];
   checkLeadingZeros(sheet, storedChildren);
@@ -76,7 +80,7 @@ export const planFamilies = (sheet, stored) => {
     return { id, phone: guardian.phone, displayName: guardian.name };
   });
 
-  const byPhone = indexBy(parents, ({ phone }) => phone);
+  const byPhone = indexBy(parents, 'phone');
   const children = [...sheet.children.values()].map(({ id, row, guardians }) => ({
     id,
     firstName: row.firstName,

@@ -5,14 +5,15 @@ import { planDay } from './planDay.js';
 import { planFamilies } from './planFamilies.js';
 import { planRoutes } from './planRoutes.js';
 import { RIDE_RANGE_MAX_DAYS } from '../../../rules/limits.js';
-import { groupBy, pack } from '../collections.js';
+import { groupBy } from '../../collections.js';
+import { pack } from '../collections.js';
 
 const RIDES_A_READ = 10_000;
 
 // The same for a second run of an interrupted import, so that nobody is told twice.
-const nameChange = (patterns, term) =>
+const nameChange = (term, ...contents) =>
   digest(
-    JSON.stringify([[...term.schoolDays], patterns], (_, value) =>
+    JSON.stringify([[...term.schoolDays], contents], (_, value) =>
       value instanceof Map ? [...value] : value
     )
   );
@@ -49,5 +50,13 @@ export const planImport = async ({ sheet, term, today }, { api, findings, progre
       changesIn(list, stored[list], wanted),
     ])
   );
-  return { sheet, stored, lists, handedOver, steps, tally, changeId: nameChange(patterns, term) };
+  return {
+    sheet,
+    stored,
+    lists,
+    handedOver,
+    steps,
+    tally,
+    changeId: nameChange(term, routes, patterns),
+  };
 };

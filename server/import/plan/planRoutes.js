@@ -1,7 +1,8 @@
 import polyline from '@mapbox/polyline';
 
 import { idFromName, staffId } from './ids.js';
-import { byId, entryOf, groupBy, indexBy } from '../collections.js';
+import { groupBy, indexBy } from '../../collections.js';
+import { entryOf } from '../collections.js';
 import { nameKey } from '../names.js';
 
 // In this order, so that inserting, renumbering, moving or respelling a stop keeps its id.
@@ -50,8 +51,9 @@ const planRoute = (row, stored) => {
  * have in common, with `ridesOn` holding the rides of each weekday.
  */
 export const planRoutes = (sheet, stored) => {
-  const [exact, anyCase] = [byId(stored.routes), indexBy(stored.routes, ({ id }) => nameKey(id))];
-  const storedStaff = byId(stored.staff);
+  const exact = indexBy(stored.routes, 'id');
+  const anyCase = new Map(stored.routes.map((route) => [nameKey(route.id), route]));
+  const storedStaff = indexBy(stored.staff, 'id');
   const seatsOfRoute = groupBy(sheet.seats, ({ route }) => route);
 
   const staff = new Map();

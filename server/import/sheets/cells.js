@@ -89,7 +89,8 @@ export const readDegrees = (text) => {
     : refuse(text, 'is not decimal degrees between -180 and 180, such as -122.4306.');
 };
 
-export const readPolyline = (text) => {
+export const readPolyline = (maxLength) => (text) => {
+  if (text.length > maxLength) refuse(text, `is longer than ${maxLength} characters.`);
   const points = /^[?-~]+$/.test(text) ? polyline.decode(text) : [];
   const onEarth = ([lat, lng]) => Math.abs(lat) <= 90 && Math.abs(lng) <= 180;
   return points.length >= 2 && points.every(onEarth) && polyline.encode(points) === text

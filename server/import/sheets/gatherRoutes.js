@@ -1,4 +1,5 @@
 import { checkPlaces } from './checkPlaces.js';
+import { ROUTE_MAX } from './layout.js';
 import { nameKey } from '../names.js';
 
 // No school bus runs before these, so a bare "3:10" has lost its PM.
@@ -50,6 +51,9 @@ export const gatherRoutes = (routeRows, stopRows, timezone) => {
         'route',
         `"${route.route}" needs two or more stops in stops.csv, with the school.`
       );
+    }
+    if (route.stops.length > ROUTE_MAX.stops) {
+      route.error('route', `"${route.route}" has more than ${ROUTE_MAX.stops} stops.`);
     }
     checkTimetable(route);
     checkPlaces(route, timezone);

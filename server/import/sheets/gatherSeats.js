@@ -1,5 +1,7 @@
 import { routeOfRow } from './gatherRoutes.js';
-import { entryOf, groupBy } from '../collections.js';
+import { distinct, groupBy } from '../../collections.js';
+import { entryOf } from '../collections.js';
+import { ROUTE_MAX } from './layout.js';
 import { nameKey } from '../names.js';
 import { SCHOOL_WEEKDAYS } from '../term.js';
 
@@ -13,6 +15,14 @@ const stopOfRow = (row, route, stopsByName) => {
     );
   }
   return stop;
+};
+
+const checkCrowding = (seats) => {
+  for (const [route, own] of groupBy(seats, (seat) => seat.route)) {
+    if (distinct(own, 'childId').length > ROUTE_MAX.riders) {
+      route.error('route', `"${route.route}" has more than ${ROUTE_MAX.riders} riders.`);
+    }
+  }
 };
 
 /** A seat for each row of riders.csv: which child rides which route, where and on what days. */
@@ -40,5 +50,7 @@ export const gatherSeats = (riderRows, routes) => {
       );
     } else others.push({ number: row.number, childId: row.childId, route, stop, days });
   }
-  return [...seatsOfChild.values()].flat();
+  const seats = [...seatsOfChild.values()].flat();
+  checkCrowding(seats);
+  return seats;
 };

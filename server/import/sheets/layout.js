@@ -10,7 +10,8 @@ import {
 import { readDays, readTime } from './timeCells.js';
 import { PROVIDER_ID_MAX_LENGTH } from '../../../rules/limits.js';
 
-const NAME_MAX_LENGTH = 100;
+export const ROUTE_MAX = { stops: 400, riders: 500, polylineLength: 100_000 };
+const NAME_MAX_LENGTH = 200;
 const GUARDIAN_SUFFIXES = ['', ' 2', ' 3', ' 4'];
 
 const required = (title, read, ...aliases) => ({ title, read, aliases });
@@ -29,7 +30,7 @@ export const ROUTES_SHEET = {
     driver: required('driver', readName),
     aide: optional('aide', readName),
     scans: optional('scans', readChoice(['both', 'board', 'none', 'auto'])),
-    polyline: optional('polyline', readPolyline),
+    polyline: optional('polyline', readPolyline(ROUTE_MAX.polylineLength)),
   },
 };
 

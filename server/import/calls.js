@@ -1,0 +1,80 @@
+import { pack } from './collections.js';
+import { distinct, groupBy, indexBy } from '../collections.js';
+
+// Each call is one transaction, and alerts wait while it runs.
+const ROWS_A_CALL = 2000;
+const ROWS_AN_ITEM = 4;
+const POLYLINE_A_ROW = 100;
+
+const weighItem = ({ stops = [], polyline = '' }) =>
+  ROWS_AN_ITEM + stops.length + polyline.length / POLYLINE_A_ROW;
+
+const itemsOf = (changes) => changes.map(({ item }) => item);
+
+const listCalls = (list, items) =>
+  pack(items, ROWS_A_CALL, weighItem).map((batch) => () => ({ [list]: batch }));
+
+/**
+ * Each child's earliest change goes first, because their one alert is about it. The rest goes a
+ * route at a time: every call makes the phones of its riders' parents reload.
+ */
+const inSendingOrder = (steps) => {
+  const isNews = (step) => step.some(({ announces }) => announces);
+  const rest = steps.filter((step) => !isNews(step));
+  const ofRoute = groupBy(rest, ([{ routeId }]) => routeId);
+  return [...steps.filter(isNews), ...[...ofRoute.values()].flat()];
+};
+
+/** A route goes with its first trip, so that one alert has both a moved stop and its new time. */
+const takeRoutes = (changes, unsent) =>
+  distinct(changes, 'routeId').flatMap((id) => {
+    const route = unsent.get(id);
+    return unsent.delete(id) ? route : [];
+  });
+
+const weighStep = ({ changes, routes }) =>
+  [
+    ...routes.map(weighItem),
+    ...changes.map(
+      ({ trip, riderIds }) => ROWS_AN_ITEM + Math.max(trip?.rides.length ?? 0, riderIds.length)
+    ),
+  ].reduce((total, rows) => total + rows);
+
+const countRideChanges = (changes, { ridesOfChild }) =>
+  Object.fromEntries(
+    changes
+      .flatMap(({ riderIds }) => riderIds)
+      .map((childId) => {
+        const { changed = 0, removed = 0 } = ridesOfChild.get(childId) ?? {};
+        return [childId, changed + removed];
+      })
+      .filter(([, total]) => total > 0)
+  );
+
+const tripCall = (steps, tally) => () => {
+  const changes = steps.flatMap((step) => step.changes);
+  return {
+    routes: steps.flatMap(({ routes }) => routes),
+    trips: changes.flatMap(({ trip }) => trip ?? []),
+    removeTrips: changes.filter(({ trip }) => !trip).map(({ id }) => id),
+    rideChanges: countRideChanges(changes, tally),
+    skipStarted: true,
+  };
+};
+
+/**
+ * A plan as small roster calls, each a function that makes its body. Guardians come first: only
+ * the server knows whether another provider has one of the phones.
+ */
+export const callsFor = ({ lists, steps, tally }) => {
+  const unsentRoutes = indexBy(itemsOf(lists.routes), 'id');
+  const ordered = inSendingOrder(steps).map((changes) => ({
+    changes,
+    routes: takeRoutes(changes, unsentRoutes),
+  }));
+  return [
+    ...['parents', 'children', 'staff'].flatMap((list) => listCalls(list, itemsOf(lists[list]))),
+    ...pack(ordered, ROWS_A_CALL, weighStep).map((batch) => tripCall(batch, tally)),
+    ...listCalls('routes', [...unsentRoutes.values()]),
+  ];
+};
