@@ -26,7 +26,7 @@ test('the box starts unticked, and Continue waits for it', async ({ phone, world
 
   await phone.button('Continue').click();
 
-  await expect(phone.page.getByRole('main').getByText('Tick the box to continue.')).toBeVisible();
+  await expect(phone.text('Tick the box to continue.')).toBeVisible();
   await expectGate(phone);
   expect(await acceptances(world)).toEqual([]);
 });
@@ -103,7 +103,7 @@ test('accepting offline says that it failed, and keeps the tick', async ({ phone
   await phone.goOffline();
   await phone.acceptNotice();
 
-  await expect(phone.page.getByRole('main').getByText("couldn't be saved")).toBeVisible();
+  await expect(phone.text("couldn't be saved")).toBeVisible();
   await expect(phone.page.getByRole('checkbox')).toBeChecked();
 
   await phone.goOnline();

@@ -106,7 +106,11 @@ test('a device with no dialer shows the emergency number to copy', async ({
   world,
   passTime,
 }) => {
-  const phone = await newPhone({ isMobile: false, hasTouch: false, permissions: ['clipboard-read'] });
+  const phone = await newPhone({
+    isMobile: false,
+    hasTouch: false,
+    permissions: ['clipboard-read', 'clipboard-write'],
+  });
   await phone.signIn(world.phones.ana);
   await leaveMayaOnTheBus({ world, passTime });
 

@@ -20,16 +20,13 @@ const sentNumber = async (phone) => {
 const wrongCodeFor = (server, number) =>
   server.sms.codeFor(number) === '000000' ? '111111' : '000000';
 
-const error = (phone, words) => phone.page.getByRole('main').getByText(words);
-
 test('acceptance check 1: unregistered number', async ({ phone, server, world }) => {
   const stranger = '+12025550199';
   expect(Object.values(world.phones)).not.toContain(stranger);
   await askForCode(phone, stranger);
 
   await expect(
-    error(
-      phone,
+    phone.text(
       "This number isn't registered by a transport provider. Contact your school or bus company."
     )
   ).toBeVisible();
@@ -111,12 +108,12 @@ test('a short number and a lost connection are explained, and the number stays',
   world,
 }) => {
   await askForCode(phone, '20255');
-  await expect(error(phone, 'Enter a full phone number')).toBeVisible();
+  await expect(phone.text('Enter a full phone number')).toBeVisible();
 
   await phone.goOffline();
   await phoneField(phone).fill(world.phones.ana);
   await phone.button('Send code').click();
-  await expect(error(phone, "The server can't be reached.")).toBeVisible();
+  await expect(phone.text("The server can't be reached.")).toBeVisible();
 
   await phone.goOnline();
   await phone.button('Send code').click();
@@ -148,10 +145,10 @@ test('five wrong codes lock code entry for ten minutes', async ({
   for (let tries = 0; tries < 4; tries++) {
     await codeField(phone).fill(wrong);
     await expect(codeField(phone)).toHaveValue('');
-    await expect(error(phone, 'That code is wrong or has expired.')).toBeVisible();
+    await expect(phone.text('That code is wrong or has expired.')).toBeVisible();
   }
   await codeField(phone).fill(wrong);
-  await expect(error(phone, 'Code entry is locked for 10 min.')).toBeVisible();
+  await expect(phone.text('Code entry is locked for 10 min.')).toBeVisible();
   await expect(codeField(phone)).not.toBeEditable();
 
   await passTime(10 * MINUTE);

@@ -19,7 +19,7 @@ for (const locale of ['en-US', 'es-US']) {
       const { page, t, button, text } = phone;
       await phone.open();
       await button(t('signIn.sendCode')).click();
-      await inspect(phone, page.getByRole('main').getByText(t('signIn.errors.invalid')));
+      await inspect(phone, text(t('signIn.errors.invalid')));
 
       await button(t('signIn.countryCode', { code: '+1' })).click();
       await page.getByRole('textbox', { name: t('signIn.searchCountries') }).fill('Bosnia');
@@ -102,7 +102,8 @@ test('a walk through every screen contacts no host but the server, and asks for 
   await expect(phone.page.getByTestId('bus-marker')).toBeVisible();
   await phone.back();
 
-  for (const name of ['Calendar', 'Alerts', 'Dispatch']) await visit(() => phone.openChip(name), name);
+  for (const name of ['Calendar', 'Alerts', 'Dispatch'])
+    await visit(() => phone.openChip(name), name);
   await visit(() => phone.button('Settings').click(), 'Settings');
 
   expect([...hosts]).toEqual([new URL(server.url).host]);

@@ -85,8 +85,9 @@ export const createPhone = async (browser, server, options) => {
     problems,
     t,
     button,
-    /** Text on the screen in front; the screens behind it stay in the page, hidden. */
-    text: (words) => page.getByText(words).filter({ visible: true }),
+    /** Text on the screen in front: not on the hidden screens behind it, nor in announcements. */
+    text: (words) =>
+      page.locator('body > :not([role=log])').getByText(words).filter({ visible: true }),
     title: () => page.getByRole('heading', { level: 1 }),
     back: () => button(t('common.back')).click(),
     /** Opens Calendar, Alerts or Dispatch from Home, whatever count the chip shows. */
