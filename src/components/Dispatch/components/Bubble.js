@@ -10,7 +10,9 @@ const Bubble = ({ message: { sender, status, body, rideId } }) => (
   <View
     style={[styles.bubble, sender === 'parent' ? [styles.mine, styles[status]] : styles.theirs]}>
     {rideId && <RideTag rideId={rideId} style={styles.ride} />}
-    <AppText selectable>{body.trim()}</AppText>
+    <AppText selectable testID="message-body">
+      {body.trim()}
+    </AppText>
   </View>
 );
 
