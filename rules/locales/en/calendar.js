@@ -30,7 +30,6 @@ export default {
     confirmed: 'Confirmation pending',
     skipped: 'Skip pending',
     undo: 'Undo pending',
-    waiting: 'It will be sent as soon as there is a connection.',
   },
   stillExpected: 'The bus still expects {{child}}.',
   stillSkipped: 'The bus does not expect {{child}}.',

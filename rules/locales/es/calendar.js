@@ -30,7 +30,6 @@ export default {
     confirmed: 'Confirmación pendiente',
     skipped: 'Omisión pendiente',
     undo: 'Pendiente de deshacer',
-    waiting: 'Se enviará en cuanto haya conexión.',
   },
   stillExpected: 'El autobús todavía espera a {{child}}.',
   stillSkipped: 'El autobús no espera a {{child}}.',

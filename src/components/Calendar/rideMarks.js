@@ -1,6 +1,6 @@
 /** How each kind of ride looks in the month. Every kind has its own shape, not only a colour. */
 export const MARKS = {
-  scheduled: { icon: 'circle-outline', tone: 'neutral' },
+  scheduled: { icon: 'circle-medium', tone: 'neutral' },
   confirmed: { icon: 'check-circle', tone: 'success' },
   skipped: { icon: 'close-thick', tone: 'neutral' },
   pending: { icon: 'timer-sand', tone: 'warning' },

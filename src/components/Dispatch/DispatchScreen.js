@@ -1,10 +1,13 @@
 import { useAtomValue } from 'jotai';
 import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import Conversation from './components/Conversation.js';
 import MessagingOff from './components/MessagingOff.js';
+import { useAttachedRide } from './useAttachedRide.js';
 import { providerAtom } from '../../state/atoms/session.js';
+import { shadows } from '../../styles/theme.js';
 import CallDispatchButton from '../shared/CallDispatchButton.js';
 import Screen from '../shared/Screen.js';
 
@@ -13,6 +16,7 @@ const DispatchScreen = ({ route }) => {
   const { t } = useTranslation();
   const provider = useAtomValue(providerAtom);
   const title = t('dispatch.title');
+  useAttachedRide(route.params);
 
   if (!provider?.messagingEnabled) {
     return (
@@ -24,8 +28,10 @@ const DispatchScreen = ({ route }) => {
   return (
     <Screen
       title={title}
-      chips={provider.callingEnabled && <CallDispatchButton kind="secondary" />}>
-      <Conversation rideId={route.params?.rideId} />
+      chips={
+        provider.callingEnabled && <CallDispatchButton kind="secondary" style={styles.chip} />
+      }>
+      <Conversation />
     </Screen>
   );
 };
@@ -33,5 +39,7 @@ const DispatchScreen = ({ route }) => {
 DispatchScreen.propTypes = {
   route: PropTypes.shape({ params: PropTypes.shape({ rideId: PropTypes.string }) }).isRequired,
 };
+
+const styles = StyleSheet.create({ chip: { ...shadows.raised, borderWidth: 0 } });
 
 export default DispatchScreen;

@@ -30,7 +30,6 @@ const describe = ({ decision, pendingChange, childStatus }, mark, child, t) => {
       return [
         t(`calendar.pending.${pendingChange}`),
         (pendingChange === 'skipped') !== isSkipped && whatStands,
-        t('calendar.pending.waiting'),
         reason,
       ];
     default:

@@ -51,6 +51,8 @@ const SkipSheet = ({ rideId, onClosed }) => {
         accessibilityLabel={null}
         topInset={insets.top}
         enablePanDownToClose={!isDirty}
+        enableOverDrag={false}
+        overDragResistanceFactor={0}
         keyboardBlurBehavior="restore"
         handleComponent={null}
         backgroundComponent={null}

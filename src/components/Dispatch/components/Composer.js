@@ -39,7 +39,7 @@ const Composer = ({ bottomInset, onSent }) => {
         style={styles.notes}
         contentContainerStyle={styles.column}>
         <Animated.View entering={isUrgent ? FadeInDown : undefined}>
-          <DispatchEmergencyNotice urgent={isUrgent} />
+          <DispatchEmergencyNotice urgent={isUrgent} style={!isUrgent && styles.quiet} />
         </Animated.View>
         <ClosedNote />
         {draft.rideId && <AttachedRide rideId={draft.rideId} />}
@@ -68,6 +68,7 @@ const styles = StyleSheet.create({
     borderTopWidth: StyleSheet.hairlineWidth,
     borderTopColor: colors.hairline,
   },
+  quiet: { borderWidth: 0, paddingHorizontal: space.xs, paddingVertical: 0 },
   notes: { flexGrow: 0 },
   column: { ...layout.column, gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.sm },
 });

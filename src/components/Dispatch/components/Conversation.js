@@ -1,6 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useAtomValue } from 'jotai';
-import PropTypes from 'prop-types';
 import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -16,7 +15,6 @@ import { loadOlderMessages, watchThread } from '../../../state/actions/messages.
 import { olderMessagesAtom, threadAtom } from '../../../state/atoms/messages.js';
 import { layout, space } from '../../../styles/theme.js';
 import IconButton from '../../shared/IconButton.js';
-import { useAttachedRide } from '../useAttachedRide.js';
 import { useThreadAnnouncements } from '../useThreadAnnouncements.js';
 
 const PARENT = { _id: 'parent' };
@@ -33,7 +31,7 @@ const renderMessage = ({ currentMessage, previousMessage, nextMessage }) => (
 );
 
 /** The thread and its composer, kept above the keyboard. */
-const Conversation = ({ rideId }) => {
+const Conversation = () => {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const thread = useAtomValue(threadAtom);
@@ -42,7 +40,6 @@ const Conversation = ({ rideId }) => {
   const messages = useMemo(() => thread.map(toChatMessage), [thread]);
 
   useFocusEffect(watchThread);
-  useAttachedRide(rideId);
   useThreadAnnouncements(thread[0]);
 
   const showNewest = () => list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -88,8 +85,6 @@ const Conversation = ({ rideId }) => {
     />
   );
 };
-
-Conversation.propTypes = { rideId: PropTypes.string };
 
 const styles = StyleSheet.create({
   thread: { minHeight: '20%' },

@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import Bubble from './Bubble.js';
 import DeliveryLine from './DeliveryLine.js';
-import DispatchEmergencyNotice from './DispatchEmergencyNotice.js';
 import UnsentActions from './UnsentActions.js';
 import { dateIn } from '../../../../rules/time.js';
 import { space } from '../../../styles/theme.js';
 import AppText from '../../shared/AppText.js';
+import EmergencyNotice from '../../shared/EmergencyNotice.js';
 import { useTimeFormat } from '../../shared/useTimeFormat.js';
 import { messageShape } from '../messageShape.js';
 
@@ -39,7 +39,7 @@ const MessageRow = ({ message, earlier, later }) => {
         )}
         {hasFailed && <UnsentActions message={message} />}
       </View>
-      {hasFailed && later?.status !== 'failed' && <DispatchEmergencyNotice />}
+      {hasFailed && later?.status !== 'failed' && <EmergencyNotice numberAsText />}
     </View>
   );
 };
