@@ -4,7 +4,14 @@ import { rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 
-import { adding, everySheet, inTurn, replacing, rosterFolder } from './support/folder.js';
+import {
+  adding,
+  addingChildren,
+  everySheet,
+  inTurn,
+  replacing,
+  rosterFolder,
+} from './support/folder.js';
 import { Findings } from '../../server/import/Findings.js';
 import { planFamilies } from '../../server/import/plan/planFamilies.js';
 import { planRoutes } from '../../server/import/plan/planRoutes.js';
@@ -84,6 +91,7 @@ const REFUSED = [
   ['an afternoon without PM', { stops: replacing(',15:', ',3:') }, /row 6, column "time": "3:05" would be at night/],
   ['times that run backwards', { stops: replacing('07:36', '07:26') }, /row 4, .*earlier than .*row 3/],
   ['a sequence twice', { stops: replacing('AM,3', 'AM,2') }, /row 4, column "sequence": .*row 3/],
+  ['more riders than a trip takes', { riders: addingChildren(499) }, /"Harbor AM" has more than 500 riders/],
   ['a route twice', { routes: adding('harbor am,pickup,9,Al,') }, /row 4, column "route": .*row 2/],
   ['a route without stops', { routes: adding('Hill,pickup,9,Al,') }, /"Hill" needs two or more stops/],
   ["a rider's stop passed twice", { stops: replacing('Main & Correas', 'Main & Spruce') }, /row 2, column "stop": .*twice .*rows 2 and 3/],
