@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import EtaText from './EtaText.js';
 import PositionAge from './PositionAge.js';
+import { isOver } from '../../../../rules/rideStatus.js';
 import { colors, space } from '../../../styles/theme.js';
 import AppText from '../../shared/AppText.js';
 import EmergencyNotice from '../../shared/EmergencyNotice.js';
@@ -29,7 +30,11 @@ const SheetHeader = ({ ride, position }) => {
       ) : (
         <AppText variant="title">{untracked ?? ride.route.name}</AppText>
       )}
-      <PositionAge bus={ride.vehicleNumber} position={position} />
+      {isOver(ride) ? (
+        <AppText variant="small">{t('map.notStarted')}</AppText>
+      ) : (
+        <PositionAge bus={ride.vehicleNumber} position={position} />
+      )}
       {eta?.unavailable && <EmergencyNotice style={styles.notice} />}
     </View>
   );
