@@ -154,7 +154,7 @@ test('an exception rings and numbers the guardians, so that dispatch can write f
 
   await world.event('boarded', { childId: 'jose' });
   await world.event('dropped_off', { childId: 'jose', stopId: 'oak' });
-  await desk.printed(/!! .* WRONG STOP, scanned at Oak.* · José, North.*\n +Guardian: #1 Renée/);
+  await desk.printed(/!! .* WRONG STOP, scanned at Oak.*\n +José, North.*\n +Guardian: #1 Renée/);
   desk.type('reply 1 We are calling the driver');
   await desk.endInput();
 

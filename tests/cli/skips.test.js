@@ -44,6 +44,20 @@ for (const reason of ['=1+1', '\u202E @SUM(A1), "x"']) {
   });
 }
 
+test('a skip for today appears on the desk as it is made, and so does its Undo', async (t) => {
+  const { world, start } = await setUp(t, { minutesAway: 90 });
+  const renee = await world.signIn('renee');
+  const decision = `/rides/${(await renee.ride('José')).id}/decision`;
+  const desk = start(['dispatch']);
+  await desk.printed(/Nobody is waiting/);
+
+  await renee.put(decision, { decision: 'skipped', reason: 'sick' });
+  await desk.printed(/Skipped this morning: José, North AM, bus 12 · sick/);
+  await renee.delete(decision);
+
+  await desk.printed(/Expected again this morning: José/);
+});
+
 test('the desk saves the CSV, but never over another file', async (t) => {
   const { run, date } = await withSkip(t, 'dentist');
   const file = path.join(scratchFolder(t), 'skipped rides.csv');

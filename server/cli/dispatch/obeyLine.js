@@ -7,7 +7,7 @@ import { dayOrToday } from '../dayOrToday.js';
 import { table } from '../table.js';
 
 const HELP = table([
-  ['  2', 'open conversation #2 and mark it read; the next line is your reply'],
+  ['  2', 'open #2 and mark it read; the next line is your reply'],
   ['  reply 2 TEXT', 'reply in one line'],
   ['  read 2', 'mark it read without replying'],
   ['  list', 'all conversations, urgent ones first'],

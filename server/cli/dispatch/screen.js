@@ -10,42 +10,48 @@ export const openScreen = () => {
   const input = createInterface({ input: stdin, output: terminal ? stdout : undefined, terminal });
   let closed = false;
   let currentPrompt = null;
-  input.on('line', () => (currentPrompt = null));
-  input.on('close', () => {
-    closed = true;
-    currentPrompt = null;
-  });
 
   const erasePrompt = () => {
+    if (!currentPrompt) return;
     const { cols, rows } = input.getCursorPos();
     moveCursor(stdout, -cols, -rows);
     clearScreenDown(stdout);
-    return rows;
+    // Otherwise readline would move up over a wrapped line a second time when it redraws.
+    input.prevRows = 0;
   };
 
   const drawPrompt = () => {
+    if (!currentPrompt) return;
     input.setPrompt(currentPrompt());
     input.prompt(true);
   };
 
+  input.on('line', () => (currentPrompt = null));
+  input.on('close', () => {
+    erasePrompt();
+    [closed, currentPrompt] = [true, null];
+  });
+  // As in a shell, Ctrl-C first throws away what is half typed.
+  input.on('SIGINT', () => {
+    if (!input.line) return input.close();
+    for (const name of ['e', 'u']) input.write(null, { ctrl: true, name });
+  });
+
   return {
     lines: input[Symbol.asyncIterator](),
-    onInterrupt: (handler) => input.on('SIGINT', handler),
     close: () => input.close(),
     bell: () => stdout.write('\x07'),
 
     /** Prompts for a line. `prompt()` gives the words, and is asked again after each print. */
     ask: (prompt) => {
-      if (!terminal || closed) return;
-      currentPrompt = prompt;
+      if (terminal && !closed) currentPrompt = prompt;
       drawPrompt();
     },
 
     print: (text) => {
-      const rows = currentPrompt ? erasePrompt() : 0;
-      // To redraw a line that wraps, readline first moves up by the rows that it had.
-      stdout.write(`${text}\n${'\n'.repeat(rows)}`);
-      if (currentPrompt) drawPrompt();
+      erasePrompt();
+      stdout.write(`${text}\n`);
+      drawPrompt();
     },
   };
 };

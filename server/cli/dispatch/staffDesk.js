@@ -56,7 +56,6 @@ export const staffDesk = async (client, { name, timezone, messagingEnabled }) =>
     }
   });
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => process.exit());
-  screen.onInterrupt(screen.close);
 
   screen.print(`Connected to ${plainText(name)}. Type a conversation's number, or "help".`);
   if (!messagingEnabled) {

@@ -65,16 +65,16 @@ export const describeException = (exception, guardians, timezone) => {
   const what = plainText(EXCEPTIONS[exception.type](exception));
   const who = plainText(`${riding(exception.childName, exception)} (${whichRide(exception)})`);
   return [
-    `${alarming(`!! ${when(exception.at, timezone)} ${what}`)} · ${who}`,
+    alarming(`!! ${when(exception.at, timezone)} ${what}`),
+    `   ${who}`,
     ...guardians.map((guardian) => `   Guardian: ${addressee(guardian)} ${guardian.phone}`),
   ].join('\n');
 };
 
 export const describeDecision = (row) => {
-  const news = { skipped: 'skips', confirmed: 'will take' }[row.decision] ?? 'is expected again on';
-  const reason = row.reason ? `: ${row.reason}` : '';
-  const ride = `the ${RIDE_NAMES[row.direction]} ride`;
-  return paint('gray', plainText(`${riding(row.childName, row)} ${news} ${ride} today${reason}`));
+  const news = { skipped: 'Skipped', confirmed: 'Confirmed' }[row.decision] ?? 'Expected again';
+  const line = `${news} this ${RIDE_NAMES[row.direction]}: ${riding(row.childName, row)}`;
+  return paint('gray', plainText(row.reason ? `${line} · ${row.reason}` : line));
 };
 
 const preview = (body = '') => {
