@@ -101,8 +101,9 @@ const play = async (scene, phone, { arrivals, steps }) => {
   for (const [size, fault] of [...steps, [Infinity, 'none']]) {
     const events = waiting.splice(0, size);
     if (events.length > 0) {
-      const { body } = await scene.world.provider.post('/provider/events', { events });
-      assert.ok(body.results.every(({ status }) => status !== 'rejected'));
+      // A restart can cut the provider's connection too, and then it sends the batch again.
+      const results = await waitFor(() => scene.world.postEvents(events).catch(() => null));
+      assert.ok(results.every(({ status }) => status !== 'rejected'));
     }
     await FAULTS[fault](scene, phone);
   }
