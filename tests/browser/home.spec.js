@@ -108,7 +108,7 @@ test('a pending skip says that the bus still expects the child, and a failed one
   await phone.back();
   await expect(phone.page.getByTestId(/^card-/)).toContainText('the bus still expects your child');
 
-  await passTime(15 * MINUTE);
+  await passTime(20 * MINUTE);
   await phone.goOnline();
   const failure = phone.page.getByRole('alert').filter({ hasText: 'Your skip did not go through' });
   await expect(failure).toContainText('after the cutoff. The bus still expects Jos');

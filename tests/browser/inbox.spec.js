@@ -18,7 +18,9 @@ test('acceptance check 8: delay alerts', async ({ phone, world }) => {
   // Alerts come in order, so once this one is here no earlier one is still on its way.
   await world.event('boarded', MAYA);
 
-  await expect.poll(() => titles(phone)).toEqual(["Maya's bus is 7 min late", 'Maya was picked up']);
+  await expect
+    .poll(() => titles(phone))
+    .toEqual(["Maya's bus is 7 min late", 'Maya was picked up']);
   await phone.openChip('Alerts');
   await expect(rows(phone)).toHaveText([/picked up/, /7 min late/]);
 });
@@ -29,7 +31,7 @@ test('acceptance check 9: disabled alert type', async ({ phone, world, passTime 
   const saved = phone.page.waitForResponse(
     (response) => response.request().method() === 'PUT' && response.ok()
   );
-  await phone.page.getByRole('switch', { name: /^Boarding/ }).click();
+  await phone.page.getByRole('switch', { name: /^Pickup and boarding/ }).click();
   await saved;
   await phone.back();
 

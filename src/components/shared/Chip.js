@@ -6,9 +6,7 @@ import Icon from './Icon.js';
 import Touchable from './Touchable.js';
 import { colors, radius, shadows, sizes, space } from '../../styles/theme.js';
 
-const MAX_COUNT = 99;
-
-/** A raised white chip. Giving `selected` makes it a toggle. */
+/** A raised white chip. A `count` stands in for its icon; giving `selected` makes it a toggle. */
 const Chip = ({ label, onPress, icon, leading, count = 0, selected, accessibilityLabel }) => (
   <Touchable
     aria-label={accessibilityLabel}
@@ -20,16 +18,16 @@ const Chip = ({ label, onPress, icon, leading, count = 0, selected, accessibilit
     {icon && count === 0 && (
       <Icon name={icon} size={18} color={selected ? colors.inverse : colors.text} />
     )}
-    {count > 0 && (
-      <View style={styles.count}>
-        <AppText variant="caption" style={styles.countText}>
-          {count > MAX_COUNT ? `${MAX_COUNT}+` : count}
-        </AppText>
-      </View>
-    )}
     <AppText variant="label" tone={selected ? 'inverse' : 'text'} style={styles.label}>
       {label}
     </AppText>
+    {count > 0 && (
+      <View style={styles.count}>
+        <AppText variant="caption" style={styles.countText}>
+          {count}
+        </AppText>
+      </View>
+    )}
   </Touchable>
 );
 

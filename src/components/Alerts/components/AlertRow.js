@@ -13,9 +13,9 @@ import { rideAtom } from '../../../state/atoms/rides.js';
 import { colors, layout, radius, space, tones } from '../../../styles/theme.js';
 import AlarmActions from '../../shared/AlarmActions.js';
 import AppText from '../../shared/AppText.js';
+import CardButton from '../../shared/CardButton';
 import IconButton from '../../shared/IconButton.js';
 import TimelineRow from '../../shared/TimelineRow.js';
-import Touchable from '../../shared/Touchable.js';
 import { toneOfEvent } from '../../shared/eventLook.js';
 import { useOpenRide } from '../../shared/useOpenRide.js';
 import { useTimeFormat } from '../../shared/useTimeFormat.js';
@@ -49,7 +49,7 @@ const AlertRow = ({ alert }) => {
 
   return (
     <View testID="alert" style={[styles.card, isUnread ? styles.unread : styles.read]}>
-      <Touchable aria-label={spoken.filter(Boolean).join(' ')} onPress={open} style={styles.row}>
+      <CardButton sentence={spoken.filter(Boolean).join(' ')} onPress={open} style={styles.row}>
         <TimelineRow
           color={tones[toneOfEvent(alert)].color}
           leading={<AlertAvatar alert={alert} />}
@@ -65,7 +65,7 @@ const AlertRow = ({ alert }) => {
             {time}
           </AppText>
         </TimelineRow>
-      </Touchable>
+      </CardButton>
       {isUnread && (
         <IconButton
           icon="circle-medium"

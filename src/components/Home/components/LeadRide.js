@@ -12,12 +12,12 @@ import EtaLine from '../../Map/EtaLine.js';
 import { useEtaText } from '../../Map/useEtaText.js';
 import AlarmActions from '../../shared/AlarmActions.js';
 import AppText from '../../shared/AppText.js';
+import CardButton from '../../shared/CardButton';
 import DispatchActions from '../../shared/DispatchActions.js';
 import EmergencyNotice from '../../shared/EmergencyNotice.js';
 import Icon from '../../shared/Icon.js';
 import RideStatus from '../../shared/RideStatus.js';
 import StateTag from '../../shared/StateTag.js';
-import Touchable from '../../shared/Touchable.js';
 import { useOpenRide } from '../../shared/useOpenRide.js';
 
 const LeadRide = ({ child, ride }) => {
@@ -33,8 +33,8 @@ const LeadRide = ({ child, ride }) => {
 
   return (
     <>
-      <Touchable
-        aria-label={[sentence, eta?.spoken, footnote].filter(Boolean).join(' ')}
+      <CardButton
+        sentence={[sentence, eta?.spoken, footnote].filter(Boolean).join(' ')}
         accessibilityHint={t(isActive ? 'home.openMap' : 'home.openTrip')}
         onPress={() => openRide(ride)}>
         <View style={styles.body}>
@@ -59,7 +59,7 @@ const LeadRide = ({ child, ride }) => {
             <Icon name="chevron-right" />
           </View>
         )}
-      </Touchable>
+      </CardButton>
       {isAlarm && !isPinned && <AlarmActions rideId={ride.id} style={styles.help} />}
       {!isAlarm && Boolean(scheduledBus || wrongStop) && (
         <DispatchActions rideId={ride.id} style={styles.help} />

@@ -8,7 +8,7 @@ import CardHeader from './CardHeader.js';
 import { nextRideAtom } from '../../../state/atoms/rides.js';
 import { space } from '../../../styles/theme.js';
 import AppText from '../../shared/AppText.js';
-import Touchable from '../../shared/Touchable.js';
+import CardButton from '../../shared/CardButton';
 import { useTimeFormat } from '../../shared/useTimeFormat.js';
 
 const NoRides = ({ child }) => {
@@ -20,8 +20,8 @@ const NoRides = ({ child }) => {
     ? t('home.nextRide', { when: moment(next.scheduledAt) })
     : t('home.noNextRide');
   return (
-    <Touchable
-      aria-label={`${child.firstName}: ${t('home.noRides')}. ${detail}`}
+    <CardButton
+      sentence={`${child.firstName}: ${t('home.noRides')}. ${detail}`}
       accessibilityHint={t('home.calendar')}
       onPress={() => navigation.navigate('Calendar', { childId: child.id, date: next?.date })}
       style={styles.body}>
@@ -30,7 +30,7 @@ const NoRides = ({ child }) => {
         <AppText variant="status">{t('home.noRides')}</AppText>
         <AppText tone="muted">{detail}</AppText>
       </View>
-    </Touchable>
+    </CardButton>
   );
 };
 

@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { useRideCard } from './useRideCard.js';
 import { colors, layout, space } from '../../../styles/theme.js';
 import AppText from '../../shared/AppText.js';
+import CardButton from '../../shared/CardButton';
 import Icon from '../../shared/Icon.js';
-import Touchable from '../../shared/Touchable.js';
 import { useOpenRide } from '../../shared/useOpenRide.js';
 
 const OtherRide = ({ child, ride }) => {
@@ -14,7 +14,7 @@ const OtherRide = ({ child, ride }) => {
   const openRide = useOpenRide();
   const { name, headline, warnings, sentence, tone } = useRideCard(child, ride);
   return (
-    <Touchable aria-label={sentence} onPress={() => openRide(ride)} style={styles.row}>
+    <CardButton sentence={sentence} onPress={() => openRide(ride)} style={styles.row}>
       <View style={layout.fill}>
         <AppText variant="caption" tone="muted">
           {name} · {t(`common.state.${ride.state}`)}
@@ -29,7 +29,7 @@ const OtherRide = ({ child, ride }) => {
         ))}
       </View>
       <Icon name="chevron-right" color={colors.muted} />
-    </Touchable>
+    </CardButton>
   );
 };
 
