@@ -2,7 +2,7 @@ import { SECOND } from './durations.js';
 import { isAlarm, isScan, QUIET_TYPES } from './eventTypes.js';
 
 /** Alerts this close together are one upload. */
-const BURST_MS = 2 * SECOND;
+const BURST_MS = SECOND;
 /** Alerts of one type this close together are one piece of news: siblings, or a snow day. */
 const SAME_NEWS_MS = 30 * SECOND;
 

@@ -6,6 +6,7 @@ import { installationId } from './installationId';
 /**
  * @typedef {object} Notification
  * @property {string} id the id of its alert or message
+ * @property {string} type the alert's, or `message`
  * @property {string} title
  * @property {string} body
  * @property {'urgent' | 'rides' | 'dispatch' | 'quiet'} channel

@@ -1,5 +1,6 @@
 import { installationId } from './installationId';
 import { showToast } from './toast';
+import { QUIET_TYPES } from '../../rules/eventTypes.js';
 
 const shown = new Map();
 const receivers = new Set();
@@ -28,10 +29,10 @@ export const pushChannel = {
 
   register: async () => ((await getPermission()) === 'granted' ? installationId() : null),
 
-  present: async ({ id, title, body, channel, data }) => {
-    const silent = channel === 'quiet';
-    if (!silent) showToast(body);
+  present: async ({ id, type, title, body, channel, data }) => {
+    if (!QUIET_TYPES.includes(type)) showToast(body);
     if ((await getPermission()) !== 'granted') return;
+    const silent = channel === 'quiet';
     const requireInteraction = channel === 'urgent';
     const notification = new Notification(title, { body, tag: id, silent, requireInteraction });
     notification.onclick = () => {

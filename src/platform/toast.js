@@ -1,11 +1,23 @@
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-root-toast';
 
+const MAX_TEXTS = 2;
+const ABOVE_HOME_BAR = 56;
+
+let showing = null;
+
+/** Toasts would cover each other, so a new one takes over the last one's text too. */
 export const showToast = (text) => {
-  Toast.show(text, {
+  const texts = [...new Set([...(showing?.texts ?? []), text])].slice(-MAX_TEXTS);
+  if (showing) Toast.hide(showing.toast);
+  const toast = Toast.show(texts.join('\n\n'), {
     duration: Toast.durations.LONG,
-    position: Toast.positions.BOTTOM,
+    position: -ABOVE_HOME_BAR,
     opacity: 1,
+    onHide: () => {
+      if (showing?.toast === toast) showing = null;
+    },
   });
+  showing = { toast, texts };
   AccessibilityInfo.announceForAccessibility(text);
 };

@@ -69,7 +69,7 @@ test('the ETA is a time, then a refusal past the stop, then a failure that remem
 
   phone.radio.connected = false;
   inject(1, 1);
-  passTime(6 * SECOND);
+  passTime(2 * MINUTE);
   await waitFor(() => eta().failed);
   assert.equal(eta().passed, true);
 });

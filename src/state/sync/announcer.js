@@ -76,9 +76,9 @@ const announce = () => {
   ];
   const chosen = chooseChannels(news, sounds, serverNow());
   sounds = chosen.sounds;
-  for (const { id, title, body, childId, target } of news) {
+  for (const { id, type, title, body, childId, target } of news) {
     const data = { id, parentId: account.parent.id, childId, target };
-    const notification = { id, title, body, data, channel: chosen.channels.get(id) };
+    const notification = { id, type, title, body, data, channel: chosen.channels.get(id) };
     inOrder(() => pushChannel.present(notification)).catch(tolerate);
   }
   // Saved last: an app killed in between shows a notification again under its id, and loses none.

@@ -1,5 +1,5 @@
 // Follows the bus of each active ride: its positions, and an ETA for the newest.
-import { HOUR, SECOND } from '../../../rules/durations.js';
+import { HOUR, MINUTE, SECOND } from '../../../rules/durations.js';
 import { pickEntries } from '../applier/changes.js';
 import { activeRidesAtom } from '../atoms/rides.js';
 import { etasAtom, positionsAtom } from '../atoms/tracking.js';
@@ -8,6 +8,8 @@ import { get } from '../network/api.js';
 import { patch, store } from '../store.js';
 
 const ETA_EVERY_MS = 5 * SECOND;
+// Past the stop the answer changes only if the ride's stop does.
+const PASSED_ETA_EVERY_MS = 2 * MINUTE;
 
 /** By ride: whether an ETA is being fetched or was just now, and whether a fix came since. */
 const followed = new Map();
@@ -33,10 +35,11 @@ const updateEta = async (rideId) => {
   const eta = await fetchEta(rideId);
   if (followed.get(rideId) !== ride) return;
   patch(etasAtom, { [rideId]: eta });
-  ride.timer = setTimeout(() => {
+  const release = () => {
     ride.busy = false;
     if (ride.outdated) updateEta(rideId);
-  }, ETA_EVERY_MS);
+  };
+  ride.timer = setTimeout(release, eta.passed ? PASSED_ETA_EVERY_MS : ETA_EVERY_MS);
 };
 
 export const receivePosition = ({ rideId, lat, lng, heading, speedKph, ...fix }) => {

@@ -142,7 +142,7 @@ export const fakeModules = (device, events) => {
     'expo-sharing': { shareAsync: async (uri) => device.shared.push(device.files.get(uri)) },
     'react-native-root-toast': {
       durations: {},
-      positions: {},
+      hide: () => {},
       show: (text) => device.toasts.push(text),
     },
     'react-native-uuid': { v4: randomUUID },
