@@ -21,6 +21,7 @@ export default defineConfig([
     rules: {
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'prettier/prettier': 'off',
+      'import/no-named-as-default-member': 'off',
       'react-hooks/exhaustive-deps': 'error',
       // The resolver cannot read a package's "exports", so it checks our own paths only.
       'import/no-unresolved': ['error', { ignore: ['^[^.]'] }],

@@ -1,16 +1,15 @@
 import { createContext } from './createContext.js';
-import { SECOND } from '../rules/durations.js';
 import { resumeAfterRestore } from './db/backup.js';
 import { openDatabase } from './db/openDatabase.js';
 import { acceptSockets } from './feed/acceptSockets.js';
 import { addApi } from './http/addApi.js';
 import { createHttpServer } from './http/createHttpServer.js';
+import { createDrain } from './http/drain.js';
 import { createGateway } from './sms/gateway.js';
 import { startTimedWork } from './upkeep/timedWork.js';
 
 // Room for a whole city's phones to come back at once; the system may cap it.
 const CONNECTION_BACKLOG = 16_384;
-const DRAIN_MS = 15 * SECOND;
 
 /**
  * Starts one node. `stop()` drains it: requests under way finish, and phones are told to reconnect.
@@ -29,17 +28,13 @@ export const startServer = async (config, options = {}) => {
   const context = await createContext({ config, db, log: app.log, now, sendSms });
   await addApi(app, context);
   const closeSockets = acceptSockets(app.server, context, options.onParentConnected);
+  const drain = createDrain(app);
   const timedWork = startTimedWork(context);
 
   const stop = async () => {
     closeSockets();
     context.inboxWaiters.close();
-    const impatience = setTimeout(() => app.server.closeAllConnections(), DRAIN_MS);
-    // A kept-alive connection goes idle only once its request has been answered.
-    const sweep = setInterval(() => app.server.closeIdleConnections(), SECOND / 20);
-    await app.close();
-    clearTimeout(impatience);
-    clearInterval(sweep);
+    await drain();
     await timedWork.stop();
     await context.textSender.stop();
     await context.signals.close();

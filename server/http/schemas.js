@@ -1,5 +1,5 @@
 import { LANGUAGES } from '../../rules/i18n.js';
-import { BATCH_MAX_ITEMS, PROVIDER_ID_MAX_LENGTH } from '../../rules/limits.js';
+import { BATCH_MAX_ITEMS, NAME_MAX_LENGTH, PROVIDER_ID_MAX_LENGTH } from '../../rules/limits.js';
 
 export const isTimezone = (name) => {
   try {
@@ -60,7 +60,7 @@ export const object = (required, optional = {}) => ({
 export const onlyThese = (optional) => ({ ...object({}, optional), additionalProperties: false });
 
 export const id = words(PROVIDER_ID_MAX_LENGTH);
-export const name = words(200);
+export const name = words(NAME_MAX_LENGTH);
 export const phone = formatted('phone');
 export const date = formatted('day');
 export const time = formatted('time-of-day');

@@ -1,3 +1,4 @@
+import { ROUTE_MAX_STOPS, TRIP_MAX_RIDERS } from '../../rules/limits.js';
 import {
   batch,
   boolean,
@@ -21,9 +22,6 @@ import {
   time,
 } from '../http/schemas.js';
 
-const MAX_STOPS = 400;
-const MAX_RIDERS = 500;
-
 const stop = object({ id, name, lat: latitude, lng: longitude, sequence: integer(0, 1_000_000) });
 
 const lists = {
@@ -37,7 +35,7 @@ const lists = {
   ),
   routes: batch(
     object(
-      { id, name, polyline: text(100_000), stops: list(stop, MAX_STOPS) },
+      { id, name, polyline: text(100_000), stops: list(stop, ROUTE_MAX_STOPS) },
       { scans: oneOf(['auto', 'both', 'board', 'none']) }
     )
   ),
@@ -50,11 +48,15 @@ const lists = {
         direction,
         vehicleNumber: id,
         driverId: id,
-        rides: list(object({ childId: id, stopId: id, scheduledTime: time }), MAX_RIDERS),
+        rides: list(object({ childId: id, stopId: id, scheduledTime: time }), TRIP_MAX_RIDERS),
       },
       {
         aideId: orNull(id),
-        stopTimes: orNull(list(object({ stopId: id, time }), MAX_STOPS)),
+        stopTimes: orNull(list(object({ stopId: id, time }), ROUTE_MAX_STOPS)),
+        started: {
+          ...boolean,
+          description: 'Only in replies: the bus has reported a start or a scan.',
+        },
         state: { ...string, description: 'Only in replies: events move it.' },
       }
     )

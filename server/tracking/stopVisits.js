@@ -20,20 +20,22 @@ const isBlind = (before, fix, progress) => {
 };
 
 /**
- * What a fix adds to the record of a trip's stops, which is in route order: `passedAt`, the first
- * fix beyond each stop that is behind the bus, and `visits`, a character a stop.
+ * What a fix adds to the record of a trip's stops, which is in route order: `passedAt`, the time of
+ * the first fix beyond each stop (0 while it is not behind the bus), and `visits`, a character a stop.
  */
 export const recordVisits = (plan, before, fix, progress) => {
   const ruler = new CheapRuler(fix.lat, 'meters');
   const [from, to] = [pointOf(before?.fix ?? fix), pointOf(fix)];
+  const unseenFrom = isBlind(before, fix, progress) ? (before?.progress.metres ?? 0) : Infinity;
   const passedAt = [];
   let visits = '';
   for (const [index, stop] of plan.course.stops.entries()) {
-    const isPassed = passedAt.length === index && hasPassed(plan, progress, stop.id);
-    if (isPassed) passedAt.push(before?.passedAt[index] ?? fix.recordedAt);
+    passedAt.push(
+      hasPassed(plan, progress, stop.id) ? before?.passedAt[index] || fix.recordedAt : 0
+    );
     const mayHaveCome =
       before?.visits[index] === MAY_HAVE_COME ||
-      (passedAt[index] === fix.recordedAt && isBlind(before, fix, progress)) ||
+      (unseenFrom <= stop.metres && stop.metres < progress.metres) ||
       ruler.pointToSegmentDistance(pointOf(stop), from, to) <= NEAR_METRES;
     visits += mayHaveCome ? MAY_HAVE_COME : NOT_SEEN_NEAR;
   }
@@ -43,7 +45,7 @@ export const recordVisits = (plan, before, fix, progress) => {
 /** How long ago, by the fixes' own times, the bus went past a stop; -1 if it has not. */
 export const timePastStop = (plan, track, stopId) => {
   const passedAt = track?.passedAt[plan.course.stops.findIndex(({ id }) => id === stopId)];
-  return passedAt === undefined ? -1 : track.fix.recordedAt - passedAt;
+  return passedAt ? track.fix.recordedAt - passedAt : -1;
 };
 
 /**
@@ -56,7 +58,7 @@ export const missedStopIds = (plan, track, endedAt = Infinity) => {
   return plan.course.stops
     .filter(
       (stop, index) =>
-        track.visits[index] === NOT_SEEN_NEAR && (isTrackedToEnd || index < track.passedAt.length)
+        track.visits[index] === NOT_SEEN_NEAR && (isTrackedToEnd || track.passedAt[index])
     )
     .map(({ id }) => id);
 };
