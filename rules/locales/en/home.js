@@ -31,7 +31,7 @@ export default {
     onTheWay: {
       headline_pickup: 'Bus on the way',
       headline_dropoff: 'Route started',
-      detail_pickup: 'Bus {{bus}}, scheduled for {{time}} at {{stop}}.',
+      detail_pickup: 'Bus {{bus}}, scheduled for {{time}}.',
       detail_dropoff:
         'No boarding recorded so far. Bus {{bus}}, scheduled for {{time}} at {{stop}}.',
     },

@@ -31,7 +31,7 @@ export default {
     onTheWay: {
       headline_pickup: 'Autobús en camino',
       headline_dropoff: 'Ruta iniciada',
-      detail_pickup: 'Autobús {{bus}}, programado a {{time}} en {{stop}}.',
+      detail_pickup: 'Autobús {{bus}}, programado a {{time}}.',
       detail_dropoff:
         'Aún no consta que haya subido. Autobús {{bus}}, programado a {{time}} en {{stop}}.',
     },

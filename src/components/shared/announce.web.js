@@ -1,4 +1,5 @@
-const KEPT_LINES = 5;
+// Long enough to be spoken; a child's name must not linger in the page after sign-out.
+const KEPT_MS = 15_000;
 
 // react-native-web announces nothing, so lines go to a live region that is out of sight.
 const region = document.createElement('div');
@@ -10,5 +11,5 @@ export const announce = (text) => {
   const line = document.createElement('p');
   line.textContent = text;
   region.append(line);
-  if (region.childElementCount > KEPT_LINES) region.firstChild.remove();
+  setTimeout(() => line.remove(), KEPT_MS);
 };

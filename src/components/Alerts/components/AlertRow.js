@@ -20,6 +20,11 @@ import { toneOfEvent } from '../../shared/eventLook.js';
 import { useOpenRide } from '../../shared/useOpenRide.js';
 import { useTimeFormat } from '../../shared/useTimeFormat.js';
 
+const STATUSES_THAT_RESOLVE = {
+  boarding_missing: ['on_board', 'drop_off_missing', 'dropped_off'],
+  drop_off_missing: ['dropped_off'],
+};
+
 const AlertRow = ({ alert }) => {
   const { t } = useTranslation();
   const { day, reader } = useTimeFormat();
@@ -32,7 +37,7 @@ const AlertRow = ({ alert }) => {
   const time = date === dateIn(alert.createdAt, reader.timezone) ? clock : `${day(date)}, ${clock}`;
   const isUnread = !alert.readAt;
   const isLiveAlarm = isAlarm(alert) && !alert.voided;
-  const isResolved = isLiveAlarm && ride?.statusEvent && ride.childStatus !== alert.type;
+  const isResolved = isLiveAlarm && STATUSES_THAT_RESOLVE[alert.type].includes(ride?.childStatus);
   const spoken = [
     isUnread && t('inbox.unread'),
     alert.voided && t('common.withdrawn'),
