@@ -126,7 +126,7 @@ test('a reply that comes after a sign-out is thrown away', async (t) => {
 
   await phone.app.refresh();
 
-  assert.deepEqual(phone.read('accountAtom'), phone.app.EMPTY_ACCOUNT);
+  assert.deepEqual(phone.read('accountAtom'), phone.app.accountAtom.init);
 });
 
 test('the outbox outlives an ended session for the same parent only', async (t) => {

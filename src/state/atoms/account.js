@@ -3,7 +3,7 @@ import { atom } from 'jotai';
 /** The newest rows of a longer list, with no holes. `unreadOlder` counts those not held. */
 export const EMPTY_LIST = { rows: [], hasOlder: false, unreadOlder: 0 };
 
-export const EMPTY_ACCOUNT = {
+const EMPTY_ACCOUNT = {
   /** The last numbered frame applied; null until a full load has given one. */
   seq: null,
   parent: null,

@@ -2,7 +2,7 @@ import { atom } from 'jotai';
 
 import { parentAtom, phaseAtom } from './session.js';
 
-export const UNLOCK_PROMPTS = 3;
+const UNLOCK_PROMPTS = 3;
 
 export const NEW_SIGN_IN = { biometrics: false, failedPrompts: 0, toldLanguage: '' };
 

@@ -12,7 +12,7 @@ export const mapOf = (shape) => (value) =>
   isObject(value) && Object.values(value).every((entry) => fits(entry, shape));
 
 /** A shape is a `typeof` name, a test, `[shape]` for a list, or an object of shapes. */
-export const fits = (value, shape) => {
+const fits = (value, shape) => {
   if (typeof shape === 'string') return typeof value === shape;
   if (typeof shape === 'function') return shape(value);
   if (Array.isArray(shape)) return Array.isArray(value) && value.every((v) => fits(v, shape[0]));
