@@ -31,7 +31,6 @@ const rewriteTable = () => {
 };
 
 if (!PROGRAMS.chromium.path) throw new Error(PROGRAMS.chromium.missing);
-runStep(process.execPath, ['scripts/buildWeb.js']);
 const browser = await chromium.launch({ executablePath: PROGRAMS.chromium.path });
 const stage = await stageMorning(browser);
 try {

@@ -84,6 +84,7 @@ test('offline, Home keeps its cards and says when it last heard', async ({
   await phone.goOffline();
   await passTime(20 * MINUTE);
   await world.event('boarded', MAYA);
+  await phone.open();
 
   await expect(phone.page.getByRole('status')).toContainText(/Offline\s*Last updated 7:0\d AM/);
   await expect(cardOf(phone)).toContainText('Pickup at 7:42 AM');
@@ -91,6 +92,20 @@ test('offline, Home keeps its cards and says when it last heard', async ({
   await phone.goOnline();
   await expect(cardOf(phone)).toContainText('On the bus');
   await expect(phone.text('Last updated')).toBeHidden();
+});
+
+test('with nothing cached, a failed load offers another try and claims no empty account', async ({
+  phone,
+  world,
+}) => {
+  await world.signIn('ana');
+  await phone.page.route('**/me/children', (route) => route.abort());
+  await phone.enterCode(world.phones.ana);
+
+  await expect(phone.button('Try again')).toBeVisible();
+  await expect(phone.text('No children linked yet')).toBeHidden();
+  await phone.page.unrouteAll();
+  await expect(cardOf(phone)).toBeVisible();
 });
 
 test('a pending skip says that the bus still expects the child, and a failed one stays on Home', async ({

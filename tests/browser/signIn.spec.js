@@ -120,6 +120,18 @@ test('a short number and a lost connection are explained, and the number stays',
   await expect(codeField(phone)).toBeVisible();
 });
 
+test('a code still works after the app was closed to read it', async ({ phone, server, world }) => {
+  await askForCode(phone, world.phones.ana);
+  await codeField(phone).waitFor();
+
+  await phone.open();
+  await phone.button('Send code').click();
+  await codeField(phone).fill(server.sms.codeFor(world.phones.ana));
+
+  await expect(phone.title()).toHaveText('Before you start');
+  expect(server.sms.sent).toHaveLength(1);
+});
+
 test('a code can be sent again after 60 seconds', async ({ phone, server, world, passTime }) => {
   await askForCode(phone, world.phones.ana);
   await expect(phone.page.getByRole('button', { name: /^Resend code in/ })).toBeDisabled();

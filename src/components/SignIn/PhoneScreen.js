@@ -8,10 +8,10 @@ import { StyleSheet, View } from 'react-native';
 import PhoneField from './components/PhoneField.js';
 import RouteArt from './components/RouteArt.js';
 import { describeRefusal } from './describeRefusal.js';
-import { toE164 } from '../../../rules/phoneNumber.js';
+import { formatPhone, groupAsTyped, toE164 } from '../../../rules/phoneNumber.js';
 import { deviceRegion } from '../../platform/locale';
 import { requestCode } from '../../state/actions/signIn.js';
-import { signedOutReasonAtom } from '../../state/atoms/session.js';
+import { codeRequestAtom, signedOutReasonAtom } from '../../state/atoms/session.js';
 import { space } from '../../styles/theme.js';
 import AppBadge from '../shared/AppBadge.js';
 import AppText from '../shared/AppText.js';
@@ -24,12 +24,19 @@ import Screen from '../shared/Screen.js';
 
 const homeCountry = () => (isSupportedCountry(deviceRegion() ?? '') ? deviceRegion() : 'US');
 
+/** The system may close the app while the parent reads the text, so their number comes back. */
+const startingValue = (codeRequest) => {
+  const text = codeRequest ? formatPhone(codeRequest.phone) : '';
+  return { text, country: groupAsTyped(text, homeCountry()).country ?? homeCountry() };
+};
+
 const PhoneScreen = () => {
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
   const reason = useAtomValue(signedOutReasonAtom);
+  const codeRequest = useAtomValue(codeRequestAtom);
   const { control, handleSubmit, setError, clearErrors, formState } = useForm({
-    defaultValues: { phone: { text: '', country: homeCountry() } },
+    defaultValues: { phone: startingValue(codeRequest) },
     reValidateMode: 'onSubmit',
   });
   const { field, fieldState } = useController({

@@ -29,6 +29,7 @@ export const createPhone = async (browser, server, options) => {
 
   const hosts = [new URL(server.url).host, ...allowedHosts];
   const isForeign = (url) => /^(http|ws)/.test(url.protocol) && !hosts.includes(url.host);
+  const isApiCall = (url) => !isForeign(url) && !isAppFile(url);
   await context.route(isForeign, (route) => {
     problems.push(`Contacted ${route.request().url()}`);
     return route.abort();
@@ -106,11 +107,18 @@ export const createPhone = async (browser, server, options) => {
         title
       ),
     goOffline: async () => {
+      // Chromium takes a page served from disk for a public one, and would keep it from loopback.
+      await context.grantPermissions(['local-network-access', 'clipboard-write']);
       await context.route(isAppFile, serveInstalledFile);
+      // Right after a launch, setOffline alone lets a request through.
+      await context.route(isApiCall, (route) => route.abort('internetdisconnected'));
       await context.setOffline(true);
       // Going offline leaves an open socket working.
       server.dropSockets();
     },
-    goOnline: () => context.setOffline(false),
+    goOnline: async () => {
+      await context.unroute(isApiCall);
+      await context.setOffline(false);
+    },
   };
 };
