@@ -4,15 +4,19 @@ import { Argument, program } from 'commander';
 import { runJest, runLint, runNodeTests, runPlaywright } from './test/runners.js';
 import { PROGRAMS } from '../tests/support/programs.js';
 
-const folder = (name, env) => () => runNodeTests(name, env);
+const folder = (name, options) => () => runNodeTests(name, options);
 
 const PARTS = {
   lint: { run: runLint },
   rules: { run: folder('rules') },
   eta: { run: folder('eta') },
   map: { run: folder('map') },
-  server: { run: folder('server', { TEST_DATABASE: 'sqlite' }) },
-  postgres: { run: folder('server', { TEST_DATABASE: 'postgres' }), needs: PROGRAMS.postgres },
+  server: { run: folder('server', { env: { TEST_DATABASE: 'sqlite' } }) },
+  postgres: {
+    run: folder('server', { env: { TEST_DATABASE: 'postgres' } }),
+    needs: PROGRAMS.postgres,
+  },
+  faults: { run: folder('faults', { workers: 1 }), needs: PROGRAMS.postgres },
   kannel: { run: folder('kannel'), needs: PROGRAMS.kannel },
   import: { run: folder('import') },
   cli: { run: folder('cli') },

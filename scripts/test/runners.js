@@ -34,14 +34,14 @@ export const runLint = () => {
   return { passed, failed: results.length - passed };
 };
 
-export const runNodeTests = (folder, env) => {
+export const runNodeTests = (folder, { env, workers = WORKERS } = {}) => {
   const files = fs
     .readdirSync(inProject('tests', folder), { recursive: true })
     .filter((name) => name.endsWith('.test.js'))
     .map((name) => inProject('tests', folder, name));
   if (files.length === 0) return { failed: 1 };
   const options = [
-    ['--test', `--test-concurrency=${WORKERS}`],
+    ['--test', `--test-concurrency=${workers}`],
     ['--test-reporter=spec', '--test-reporter-destination=stdout'],
     ['--test-reporter=tap', `--test-reporter-destination=${REPORT}`],
   ];
