@@ -3,9 +3,9 @@ export default {
   noContact: 'Su proveedor no ofrece contacto en la aplicación.',
   callsOnly: '{{provider}} atiende llamadas, pero no mensajes en la aplicación.',
   closed: {
-    today: 'La central está cerrada. Abre hoy, {{time}}',
-    tomorrow: 'La central está cerrada. Abre mañana, {{time}}',
-    later: 'La central está cerrada. Abre el {{day}}, {{time}}',
+    today: 'La central está cerrada. Abre hoy, {{time}}.',
+    tomorrow: 'La central está cerrada. Abre mañana, {{time}}.',
+    later: 'La central está cerrada. Abre el {{day}}, {{time}}.',
   },
   thread: {
     label: 'Mensajes',

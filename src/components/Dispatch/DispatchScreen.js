@@ -1,13 +1,13 @@
 import { useAtomValue } from 'jotai';
 import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import Conversation from './components/Conversation.js';
 import MessagingOff from './components/MessagingOff.js';
 import { useAttachedRide } from './useAttachedRide.js';
 import { providerAtom } from '../../state/atoms/session.js';
-import { shadows } from '../../styles/theme.js';
+import { shadows, space } from '../../styles/theme.js';
 import CallDispatchButton from '../shared/CallDispatchButton.js';
 import Screen from '../shared/Screen.js';
 
@@ -15,6 +15,7 @@ import Screen from '../shared/Screen.js';
 const DispatchScreen = ({ route }) => {
   const { t } = useTranslation();
   const provider = useAtomValue(providerAtom);
+  const { width } = useWindowDimensions();
   const title = t('dispatch.title');
   useAttachedRide(route.params);
 
@@ -29,7 +30,12 @@ const DispatchScreen = ({ route }) => {
     <Screen
       title={title}
       chips={
-        provider.callingEnabled && <CallDispatchButton kind="secondary" style={styles.chip} />
+        provider.callingEnabled && (
+          <CallDispatchButton
+            kind="secondary"
+            style={[styles.chip, { maxWidth: width - 2 * space.lg }]}
+          />
+        )
       }>
       <Conversation />
     </Screen>

@@ -36,7 +36,7 @@ const styles = StyleSheet.create({
   sent: { backgroundColor: colors.gold, borderColor: colors.gold },
   sending: { backgroundColor: colors.goldTint, borderColor: colors.gold },
   failed: { backgroundColor: colors.surface, borderColor: colors.danger },
-  ride: { backgroundColor: colors.surface, marginLeft: -space.xs },
+  ride: { backgroundColor: colors.surface },
 });
 
 export default Bubble;

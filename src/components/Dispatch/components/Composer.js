@@ -1,7 +1,7 @@
 import { useAtomValue } from 'jotai';
 import PropTypes from 'prop-types';
 import { useRef } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import AttachedRide from './AttachedRide.js';
@@ -14,10 +14,14 @@ import { draftAtom } from '../../../state/atoms/messages.js';
 import { colors, layout, space } from '../../../styles/theme.js';
 import { useSoundsUrgent } from '../useSoundsUrgent.js';
 
+/** With large text, this is all that the notes may take from the thread. */
+const NOTES_SHARE = 0.28;
+
 /** The message box, and above it what to know before writing. That part scrolls if it must. */
 const Composer = ({ bottomInset, onSent }) => {
   const draft = useAtomValue(draftAtom);
   const isUrgent = useSoundsUrgent();
+  const { height } = useWindowDimensions();
   const input = useRef(null);
 
   const pickPhrase = (body) => {
@@ -36,7 +40,7 @@ const Composer = ({ bottomInset, onSent }) => {
         key={isUrgent}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
-        style={styles.notes}
+        style={[styles.notes, !isUrgent && { maxHeight: NOTES_SHARE * height }]}
         contentContainerStyle={styles.column}>
         <Animated.View entering={isUrgent ? FadeInDown : undefined}>
           <DispatchEmergencyNotice urgent={isUrgent} style={!isUrgent && styles.quiet} />

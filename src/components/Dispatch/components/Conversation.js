@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useAtomValue } from 'jotai';
 import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GiftedChat } from 'react-native-gifted-chat';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -13,8 +13,8 @@ import OlderMessages from './OlderMessages.js';
 import OverdueNote from './OverdueNote.js';
 import { loadOlderMessages, watchThread } from '../../../state/actions/messages.js';
 import { olderMessagesAtom, threadAtom } from '../../../state/atoms/messages.js';
-import { layout, space } from '../../../styles/theme.js';
-import IconButton from '../../shared/IconButton.js';
+import { layout, radius, shadows, sizes, space } from '../../../styles/theme.js';
+import Icon from '../../shared/Icon.js';
 import { useThreadAnnouncements } from '../useThreadAnnouncements.js';
 
 const PARENT = { _id: 'parent' };
@@ -64,8 +64,11 @@ const Conversation = () => {
       }}
       isScrollToBottomEnabled
       scrollToBottomStyle={styles.jump}
+      scrollToBottomContentStyle={styles.jumpFace}
       scrollToBottomComponent={() => (
-        <IconButton icon="chevron-down" label={t('dispatch.thread.newest')} onPress={showNewest} />
+        <View role="img" aria-label={t('dispatch.thread.newest')}>
+          <Icon name="chevron-down" />
+        </View>
       )}
       listProps={{
         inverted: thread.length > 0,
@@ -75,6 +78,8 @@ const Conversation = () => {
         contentContainerStyle: styles.rows,
         onEndReachedThreshold: 2,
         windowSize: 9,
+        // Android cannot select text in a list that clips its rows.
+        removeClippedSubviews: false,
       }}
       // The keyboard covers the home bar, so the composer's inset slides under it.
       keyboardAvoidingViewProps={{
@@ -87,9 +92,15 @@ const Conversation = () => {
 };
 
 const styles = StyleSheet.create({
-  thread: { minHeight: '20%' },
+  thread: { minHeight: sizes.target },
   rows: { ...layout.column, paddingHorizontal: space.lg, paddingVertical: space.sm },
   jump: { bottom: space.md, right: space.lg },
+  jumpFace: {
+    ...shadows.raised,
+    width: sizes.target,
+    height: sizes.target,
+    borderRadius: radius.pill,
+  },
 });
 
 export default Conversation;
