@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { startTransition, useCallback, useMemo, useState } from 'react';
 import { useAnimatedReaction, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -18,13 +18,15 @@ export const useCamera = (initial) => {
   const zoom = useSharedValue(initial.zoom);
   const drawn = useSharedValue(initial);
   const [view, setView] = useState(initial);
+  // A transition, so that React draws new squares between frames and holds none up.
+  const showView = useCallback((next) => startTransition(() => setView(next)), []);
 
   const redraw = useCallback(() => {
     'worklet';
     const current = { x: x.get(), y: y.get(), zoom: zoom.get() };
     drawn.set(current);
-    scheduleOnRN(setView, current);
-  }, [x, y, zoom, drawn]);
+    scheduleOnRN(showView, current);
+  }, [x, y, zoom, drawn, showView]);
 
   useAnimatedReaction(
     () => ({ x: x.get(), y: y.get(), zoom: zoom.get() }),

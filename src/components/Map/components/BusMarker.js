@@ -1,4 +1,5 @@
 import PropTypes from 'prop-types';
+import { memo } from 'react';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Circle, Path } from 'react-native-svg';
 
@@ -38,4 +39,4 @@ BusMarker.propTypes = {
   position: PropTypes.object.isRequired,
 };
 
-export default BusMarker;
+export default memo(BusMarker);

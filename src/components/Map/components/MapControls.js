@@ -1,4 +1,5 @@
 import PropTypes from 'prop-types';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -55,4 +56,4 @@ const styles = StyleSheet.create({
   },
 });
 
-export default MapControls;
+export default memo(MapControls);

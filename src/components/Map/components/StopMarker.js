@@ -1,4 +1,5 @@
 import PropTypes from 'prop-types';
+import { memo } from 'react';
 import { useDerivedValue } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 
@@ -21,4 +22,4 @@ const StopMarker = ({ camera, place }) => {
 
 StopMarker.propTypes = { camera: PropTypes.object.isRequired, place: PropTypes.object.isRequired };
 
-export default StopMarker;
+export default memo(StopMarker);
