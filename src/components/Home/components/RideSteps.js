@@ -14,6 +14,8 @@ const STEPS = [
 ];
 const MARK_SIZE = 26;
 const STOP_SIZE = 18;
+// Three labels share a line, and the status above says the same at any size.
+const MAX_LABEL_SCALE = 1.5;
 
 /** The ride drawn as a route with three stops. `stalled` marks the one that should have come next. */
 const RideSteps = ({ childId, reached, stalled }) => {
@@ -41,6 +43,7 @@ const RideSteps = ({ childId, reached, stalled }) => {
           <AppText
             key={key}
             variant="caption"
+            maxFontSizeMultiplier={MAX_LABEL_SCALE}
             tone={index === reached - 1 ? 'text' : 'muted'}
             style={[styles.label, { textAlign }, index === reached - 1 && styles.current]}>
             {t(`home.steps.${key}`)}
@@ -69,7 +72,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   labels: { flexDirection: 'row', marginTop: space.xs },
-  label: { flexGrow: 1, flexShrink: 1 },
+  label: { flex: 1 },
   current: { fontWeight: type.label.fontWeight },
 });
 
