@@ -4,6 +4,7 @@ import { distinct, groupBy, indexBy } from '../collections.js';
 // Each call is one transaction, and alerts wait while it runs.
 const ROWS_A_CALL = 2000;
 const ROWS_AN_ITEM = 4;
+const ROWS_AN_ALERT = 10;
 const POLYLINE_A_ROW = 100;
 
 const weighItem = ({ stops = [], polyline = '' }) =>
@@ -32,13 +33,13 @@ const takeRoutes = (changes, unsent) =>
     return unsent.delete(id) ? route : [];
   });
 
+const weighChange = ({ trip, riderIds, announces }) =>
+  ROWS_AN_ITEM +
+  Math.max(trip?.rides.length ?? 0, riderIds.length) +
+  (announces ? riderIds.length * ROWS_AN_ALERT : 0);
+
 const weighStep = ({ changes, routes }) =>
-  [
-    ...routes.map(weighItem),
-    ...changes.map(
-      ({ trip, riderIds }) => ROWS_AN_ITEM + Math.max(trip?.rides.length ?? 0, riderIds.length)
-    ),
-  ].reduce((total, rows) => total + rows);
+  [...routes.map(weighItem), ...changes.map(weighChange)].reduce((total, rows) => total + rows);
 
 const countRideChanges = (changes, { ridesOfChild }) =>
   Object.fromEntries(

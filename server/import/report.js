@@ -1,6 +1,6 @@
 import { indexBy } from '../collections.js';
 import { count } from './names.js';
-import { droppedRiders, endedGuardianships } from './plan/losses.js';
+import { droppedRiders, endedGuardianships, endedRoutes } from './plan/losses.js';
 
 const OUTCOMES = ['added', 'changed', 'removed'];
 
@@ -46,7 +46,7 @@ const sectionsOf = (plan) => {
       `${parentLabel(parents.get(parentId))} no longer sees ${childLabel(child)}`
   );
   return [
-    listSection('Routes', lists.routes, ({ name }) => name),
+    listSection('Routes', lists.routes, ({ name }) => name, endedRoutes(plan)),
     listSection('Staff', lists.staff, ({ firstName, role }) => `${firstName} (${role})`),
     listSection('Guardians', lists.parents, parentLabel, unlinked),
     listSection('Children', lists.children, childLabel, droppedRiders(plan).map(labelChild)),

@@ -64,6 +64,7 @@ const readTrips = async (db, provider, { from, to }, stops) => {
     'direction',
     'vehicleNumber',
     'state',
+    'heardAt',
     'hasStopTimes',
     'timetable',
   ])
@@ -88,6 +89,7 @@ const readTrips = async (db, provider, { from, to }, stops) => {
   return trips.map((trip) =>
     withoutNulls({
       ...trip,
+      started: trip.heardAt === null ? null : true,
       rides: (ridesOf.get(trip.id) ?? []).map(atOwnStop),
       stopTimes: trip.hasStopTimes ? JSON.parse(trip.timetable).map(atOwnStop) : null,
     })

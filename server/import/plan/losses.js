@@ -8,6 +8,12 @@ const FEW_FAMILIES = 5;
 export const droppedRiders = ({ sheet, tally }) =>
   [...tally.directionsOfRider.keys()].filter((id) => !sheet.children.has(id));
 
+/** The ids of routes that had trips to come and are not in the sheet. */
+export const endedRoutes = ({ routes, tally }) => {
+  const kept = new Set(routes.map(({ id }) => id));
+  return [...tally.tripsOfRoute.keys()].filter((id) => !kept.has(id));
+};
+
 /** `{child, parentId}` for each guardian that a child of the sheet no longer has. */
 export const endedGuardianships = ({ lists }) =>
   lists.children.flatMap(({ item, before }) =>

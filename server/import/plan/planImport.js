@@ -52,6 +52,7 @@ export const planImport = async ({ sheet, term, today }, { api, findings, progre
   );
   return {
     sheet,
+    routes,
     stored,
     lists,
     handedOver,

@@ -16,7 +16,7 @@ export const refuse = (text, cause) => {
   throw new CellError(`"${shown}" ${cause}`);
 };
 
-/** A cell's text without what a spreadsheet hides: stray spaces, `="00417"` and `'00417`. */
+/** A cell's text without what a spreadsheet hides: stray spaces and quotes, `="00417"` and `'00417`. */
 export const tidy = (raw) =>
   raw
     .normalize('NFC')
@@ -24,13 +24,13 @@ export const tidy = (raw) =>
     .replace(/[\p{Bidi_Control}\u200b\ufeff]/gu, '')
     .replace(/\s+/g, ' ')
     .trim()
-    .replace(/^="(.*)"$|^'(?=[\d+-])/, '$1');
+    .replace(/^=?"([^"]*)"$|^'(?=[\d+-])/, '$1');
 
 export const readText = (maxLength) => (text) => {
   if (textLength(text) > maxLength) refuse(text, `is longer than ${maxLength} characters.`);
   if (/\p{Cc}/u.test(text)) refuse(text, 'holds a control character. Type it again.');
   if (/^#(N\/A|[A-Z/0]+[!?]|#+)$/.test(text)) refuse(text, "is a spreadsheet formula's error.");
-  if (/[ÃÂ][\u00a0-\u00bf‘‰“š]|â€|\p{L}\?|\?\p{L}/u.test(text)) {
+  if (/[ÂÃÄÅÐÑ][\u00a0-\u00bf‘‰“š]|â€|[\p{L}?]\?|\?\p{L}/u.test(text)) {
     refuse(text, 'has garbled letters. Type it again, and save the file as "CSV UTF-8".');
   }
   return text;
@@ -70,6 +70,9 @@ export const readPhone = (country) => (text) => {
   }
   return phone.number;
 };
+
+/** For a person who may be absent: "N/A" is nobody's name. */
+export const orNobody = (read) => (text) => (/^(-+|n\/a|none)$/i.test(text) ? null : read(text));
 
 export const readChoice = (choices) => (text) =>
   choices.find((choice) => choice === text.toLowerCase().replace(/[ _-]/g, '')) ??

@@ -1,5 +1,5 @@
 import { checkPlaces } from './checkPlaces.js';
-import { ROUTE_MAX } from './layout.js';
+import { ROUTE_MAX_STOPS } from '../../../rules/limits.js';
 import { nameKey } from '../names.js';
 
 // No school bus runs before these, so a bare "3:10" has lost its PM.
@@ -52,8 +52,8 @@ export const gatherRoutes = (routeRows, stopRows, timezone) => {
         `"${route.route}" needs two or more stops in stops.csv, with the school.`
       );
     }
-    if (route.stops.length > ROUTE_MAX.stops) {
-      route.error('route', `"${route.route}" has more than ${ROUTE_MAX.stops} stops.`);
+    if (route.stops.length > ROUTE_MAX_STOPS) {
+      route.error('route', `"${route.route}" has more than ${ROUTE_MAX_STOPS} stops.`);
     }
     checkTimetable(route);
     checkPlaces(route, timezone);

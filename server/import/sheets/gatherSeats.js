@@ -1,7 +1,7 @@
 import { routeOfRow } from './gatherRoutes.js';
+import { TRIP_MAX_RIDERS } from '../../../rules/limits.js';
 import { distinct, groupBy } from '../../collections.js';
 import { entryOf } from '../collections.js';
-import { ROUTE_MAX } from './layout.js';
 import { nameKey } from '../names.js';
 import { SCHOOL_WEEKDAYS } from '../term.js';
 
@@ -19,8 +19,8 @@ const stopOfRow = (row, route, stopsByName) => {
 
 const checkCrowding = (seats) => {
   for (const [route, own] of groupBy(seats, (seat) => seat.route)) {
-    if (distinct(own, 'childId').length > ROUTE_MAX.riders) {
-      route.error('route', `"${route.route}" has more than ${ROUTE_MAX.riders} riders.`);
+    if (distinct(own, 'childId').length > TRIP_MAX_RIDERS) {
+      route.error('route', `"${route.route}" has more than ${TRIP_MAX_RIDERS} riders.`);
     }
   }
 };

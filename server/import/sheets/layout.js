@@ -1,4 +1,5 @@
 import {
+  orNobody,
   readChoice,
   readDegrees,
   readId,
@@ -8,10 +9,9 @@ import {
   readText,
 } from './cells.js';
 import { readDays, readTime } from './timeCells.js';
-import { PROVIDER_ID_MAX_LENGTH } from '../../../rules/limits.js';
+import { NAME_MAX_LENGTH, PROVIDER_ID_MAX_LENGTH } from '../../../rules/limits.js';
 
-export const ROUTE_MAX = { stops: 400, riders: 500, polylineLength: 100_000 };
-const NAME_MAX_LENGTH = 200;
+const POLYLINE_MAX_LENGTH = 100_000;
 const GUARDIAN_SUFFIXES = ['', ' 2', ' 3', ' 4'];
 
 const required = (title, read, ...aliases) => ({ title, read, aliases });
@@ -28,9 +28,9 @@ export const ROUTES_SHEET = {
     direction: required('direction', readChoice(['pickup', 'dropoff'])),
     bus: required('bus', readId(PROVIDER_ID_MAX_LENGTH), 'bus number'),
     driver: required('driver', readName),
-    aide: optional('aide', readName),
+    aide: optional('aide', orNobody(readName)),
     scans: optional('scans', readChoice(['both', 'board', 'none', 'auto'])),
-    polyline: optional('polyline', readPolyline(ROUTE_MAX.polylineLength)),
+    polyline: optional('polyline', readPolyline(POLYLINE_MAX_LENGTH)),
   },
 };
 
@@ -57,7 +57,7 @@ const guardianColumns = (country) =>
     const column = (title, read, noun) =>
       index === 0
         ? required(title, read, `${title} 1`, `${title} ${noun}`)
-        : optional(title, read, `${title} ${noun}`);
+        : optional(title, orNobody(read), `${title} ${noun}`);
     return [
       [name, column(name, readName, 'name')],
       [phone, column(phone, readPhone(country), 'number')],

@@ -62,3 +62,10 @@ export const startCompany = async (t) => {
     },
   };
 };
+
+/** A company that has imported the sample, with Ana signed in. */
+export const imported = async (t, edits) => {
+  const company = await startCompany(t);
+  await company.load(edits);
+  return { company, ana: await company.signIn(PHONES.ana) };
+};

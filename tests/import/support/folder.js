@@ -47,3 +47,13 @@ export const addingChildren = (amount) =>
       )
     )
   );
+
+export const EARLIER = { stops: replacing('07:25', '07:20') };
+export const SECOND_ROUTE = {
+  routes: adding('Hill AM,pickup,7,Omar,'),
+  stops: adding('Hill AM,1,Hilltop,37.47,-122.43,07:30', 'Hill AM,2,School,37.464,-122.437,07:45'),
+};
+export const MAYA_MOVED = {
+  ...SECOND_ROUTE,
+  riders: replacing('Harbor AM,Main & Spruce', 'Hill AM,Hilltop'),
+};
