@@ -102,6 +102,23 @@ test('a conversation answered at another desk stops waiting at this one', async 
   await desk.printed(/#1 Ana.* was read at another desk/);
 });
 
+test('a message that crosses a reply keeps waiting, though the server counts it as read', async (t) => {
+  const { server, world, start } = await setUp(t, OPEN);
+  const ana = await world.signIn('ana');
+  await send(ana, 'Hello');
+  const desk = start(['dispatch']);
+  desk.type('reply 1 Good morning');
+  await desk.printed(/Sent to #1/);
+
+  await send(ana, 'One more thing');
+  await world.provider.post('/provider/messages/read', { parentId: 'ana' });
+  await server.restart(() => desk.printed(/Connection lost/));
+  await desk.printed(/One more thing[^]*Connected again|Connected again[^]*One more thing/);
+  desk.type('list');
+
+  await desk.printed(/#1 Ana .* 1 since/);
+});
+
 test('a reply that could not go is printed when the dispatcher gives up', async (t) => {
   const { server, world, start } = await setUp(t, OPEN);
   await send(await world.signIn('ana'), 'Hello');

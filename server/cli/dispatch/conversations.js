@@ -19,7 +19,7 @@ export const createConversations = () => {
       const { parentId: id, parentName: name, phone } = message;
       const conversation = withParent({ id, name, phone });
       conversation.messages.push(message);
-      conversation.unread.push(message);
+      conversation.unread.push({ ...message, shownAt: Date.now() });
       return conversation;
     },
 

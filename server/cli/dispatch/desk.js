@@ -53,7 +53,7 @@ export const createDesk = ({ client, screen, timezone }) => {
   const keepWaiting = (parentIds) => {
     for (const conversation of conversations.inOrder()) {
       if (conversation.unread.length === 0 || parentIds.includes(conversation.parentId)) continue;
-      if (outbox.holdsReplyTo(conversation)) continue;
+      if (conversation.unread.some(outbox.mayHaveMarked)) continue;
       conversation.unread = [];
       screen.print(paint('gray', `${addressee(conversation)} was read at another desk.`));
     }
