@@ -54,6 +54,6 @@ export default {
   ride: {
     unknown: 'About a ride',
     remove: 'Remove this ride from the message',
-    pastCutoff: 'The cutoff has passed. A message does not change this ride.',
+    pastCutoff: 'A message does not change this ride.',
   },
 };

@@ -54,6 +54,6 @@ export default {
   ride: {
     unknown: 'Sobre un viaje',
     remove: 'Quitar este viaje del mensaje',
-    pastCutoff: 'Ya pasó la hora límite. Un mensaje no cambia este viaje.',
+    pastCutoff: 'Un mensaje no cambia este viaje.',
   },
 };

@@ -28,7 +28,8 @@ const ChildCalendar = ({ child, onSkip }) => {
 
   const date = [chosen, today, rides[0]?.date, `${month}-01`].find((day) => day?.startsWith(month));
   const dayRides = rides.filter((ride) => ride.date === date);
-  const isUnknown = rides.length === 0 && status !== 'loaded';
+  // The cache may hold only part of a month, so it vouches only for the days among its rides.
+  const isUnknown = status !== 'loaded' && !(rides[0]?.date <= date && date <= rides.at(-1).date);
 
   return (
     <>
