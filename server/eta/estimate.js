@@ -1,5 +1,5 @@
 import { paceFactor } from './pace.js';
-import { PASSED_METRES } from './progress.js';
+import { isBeyond, PASSED_METRES } from './progress.js';
 import { runningSeconds } from './timetable.js';
 
 // A missed bus costs more than a short wait, so the estimate leans early.
@@ -14,7 +14,7 @@ export const estimateArrival = (plan, progress, stopId) => {
   if (!stop || !progress || progress.offRoute || progress.reversing)
     return { refusal: 'off_route' };
   const { metres, pace } = progress;
-  if (metres > stop.lastMetres + PASSED_METRES) return { refusal: 'stop_passed' };
+  if (isBeyond(stop, progress)) return { refusal: 'stop_passed' };
   const target = metres > stop.metres + PASSED_METRES ? stop.lastMetres : stop.metres;
   const planned = runningSeconds(plan, target) - runningSeconds(plan, metres);
   return { seconds: Math.max(0, Math.round(planned * paceFactor(plan, pace) * LEAN)) };

@@ -89,10 +89,12 @@ const locate = (plan, progress, trails, anchor) => {
  * and then only grows, unless later fixes prove it wrong: it rested on one wild fix, or the bus was
  * still on its way to the start.
  */
-export const advance = (plan, progress, fix) => {
+export const advance = (plan, saved, fix) => {
+  const { line } = plan.course;
+  // What was measured on another line means nothing once the route has been redrawn.
+  const progress = saved?.lineMetres === line.length ? saved : null;
   const { recordedAt } = fix;
   if (progress && recordedAt <= progress.recordedAt) return progress;
-  const { line } = plan.course;
   const point = flatten(line, fix);
   const trails = findTrails(line, progress, point);
   const place = locate(plan, progress, trails, { x: point.x, y: point.y, at: recordedAt });
@@ -100,8 +102,13 @@ export const advance = (plan, progress, fix) => {
   const unplacedFixes = place && !place.reversing ? 0 : (progress?.unplacedFixes ?? 0) + 1;
   const speed = speedSince(progress, point, recordedAt);
   const latest = { offRoute, unplacedFixes, speed, recordedAt, point, trails };
-  return { metres: null, ...progress, ...place, ...latest };
+  return { metres: null, lineMetres: line.length, ...progress, ...place, ...latest };
 };
+
+/** Whether the bus is past a stop's last pass, which for the final stop means that it drove away. */
+export const isBeyond = (stop, { metres, lineMetres, unplacedFixes }) =>
+  metres > stop.lastMetres + PASSED_METRES ||
+  (unplacedFixes > 0 && metres >= lineMetres - PASSED_METRES);
 
 /**
  * Whether the bus has left a stop behind on its run. Alarms rest on this, so it is false in doubt:
@@ -110,7 +117,7 @@ export const advance = (plan, progress, fix) => {
 export const hasPassed = (plan, progress, stopId) => {
   const stop = plan.stopsById.get(stopId);
   if (!stop || !progress?.onItsRun || progress.reversing) return false;
-  const beyond = stop.lastMetres + PASSED_METRES;
-  if (progress.metres <= beyond) return false;
-  return progress.joinedMetres <= beyond || progress.recordedAt >= dueAt(plan, stop.metres);
+  const wasSeenBefore = progress.joinedMetres <= stop.lastMetres + PASSED_METRES;
+  const isDue = progress.recordedAt >= dueAt(plan, stop.metres);
+  return isBeyond(stop, progress) && (wasSeenBefore || isDue);
 };

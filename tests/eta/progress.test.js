@@ -3,6 +3,7 @@ import { test } from 'node:test';
 
 import { assertNear, assertPassedAt } from './assertions.js';
 import { drive, firstPassed, fixAt, follow, planOf, points, ROAD, ROAD_PLAN } from './streets.js';
+import { advance } from '../../server/eta/progress.js';
 
 test('progress is null until the bus is first on the route', () => {
   const steps = follow(ROAD_PLAN, [fixAt([0, 900], 0), fixAt([100, 0], 90)]);
@@ -135,4 +136,18 @@ test('on straight lines between stops, no stop is passed while the bus is street
   assertNear(firstPassed(steps, 'b'), 2100 / 8, 30);
   assertNear(firstPassed(steps, 'c'), 3200 / 8, 30);
   assert.equal(steps.at(-1).eta('d').seconds, 0);
+});
+
+test('the last stop is passed once the bus drives away from it, whichever way', () => {
+  for (const away of ['4000,1000', '3000,0']) {
+    const steps = follow(ROAD_PLAN, drive(points(`0,0 4000,0 ${away}`)));
+    assertNear(firstPassed(steps, 'school'), 4160 / 8, 10);
+    assert.ok(steps.at(-1).eta('school').refusal);
+  }
+});
+
+test('progress starts again when the route is redrawn during the trip', () => {
+  const { progress } = follow(ROAD_PLAN, drive(points('0,0 2500,0'))).at(-1);
+  const shortened = planOf(points('2000,0 4000,0'), { d: [3000, 0] });
+  assertNear(advance(shortened, progress, fixAt([2550, 0], 400)).metres, 550, 2);
 });
