@@ -6,6 +6,7 @@ const PUBLISHED_UNCOMPILED = [
   '@react-navigation',
   'standard-navigation',
   'color',
+  '@gorhom',
   '@mapbox',
   'pbf',
   'cheap-ruler',

@@ -69,8 +69,11 @@ export const createPhone = (server) => {
     see: (text) => find('Text', text),
     seeScreen: (name) => find('Role', 'heading', { name }),
     lacks: (text) => until(() => expect(app.queryAllByText(text)).toHaveLength(0)),
-    tap: async (name, role = 'button') =>
-      library.fireEvent.press(await find('Role', role, { name, disabled: false })),
+    tap: async (name, role = 'button') => {
+      library.fireEvent.press(await find('Role', role, { name, disabled: false }));
+      // No thumb taps twice within one turn of the event loop.
+      await sleep(0);
+    },
     type: async (label, text) => library.fireEvent.changeText(await find('LabelText', label), text),
     back: () => phone.tap('Back'),
 

@@ -55,7 +55,7 @@ export const createBiometrics = (platform) => {
           if (guarded && platform === 'android') await demand();
           keychain.set(key, { value, guarded });
         },
-        deleteValueWithKeyAsync: async (key) => void keychain.delete(key),
+        deleteValueWithKeyAsync: async (key) => keychain.delete(key),
       },
     },
   };

@@ -64,7 +64,7 @@ export const createNotifications = () => {
       },
       ExpoNotificationPresenter: {
         getPresentedNotificationsAsync: async () => [...state.tray.values()],
-        dismissNotificationAsync: async (id) => void state.tray.delete(id),
+        dismissNotificationAsync: async (id) => state.tray.delete(id),
       },
       ExpoNotificationsEmitter: {
         getLastNotificationResponse: () => state.lastTap,

@@ -22,6 +22,8 @@ export const createRadio = (serverUrl) => {
 
   return Object.assign(radio, {
     plugIn: () => {
+      // Loading Expo installs its own `fetch`, so it goes first.
+      require('expo');
       global.fetch = async (url, options) => nodeFetch(connect(url), options);
       global.WebSocket = class extends WebSocket {
         constructor(url) {
