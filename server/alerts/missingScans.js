@@ -31,13 +31,14 @@ const boardingCauses = (ride, bus, end) => {
 
 const dropOffCauses = (ride, bus, end) => {
   if (!bus.expectsScan.dropped_off) return {};
+  const knownDelayMs = ride.wrongTripId ? 0 : (ride.delayMinutes ?? 0) * MINUTE;
   return {
     passed: ride.direction === 'dropoff' && bus.isWellPast(ride.stopId) ? 0 : Infinity,
     cancelled: end.isCancelled ? 0 : Infinity,
     completed: end.at,
     silent:
       end.at === Infinity
-        ? Math.max(bus.lastStopAt + OVERDUE_MS, bus.heardAt + SILENCE_MS)
+        ? Math.max(bus.lastStopAt + knownDelayMs + OVERDUE_MS, bus.heardAt + SILENCE_MS)
         : Infinity,
   };
 };

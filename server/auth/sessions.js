@@ -6,8 +6,9 @@ import { SESSION_IDLE_DAYS } from '../../rules/limits.js';
 import { distinct } from '../collections.js';
 import { lockRows } from '../db/rows.js';
 import { transact } from '../db/transact.js';
+import { requireNotice } from '../parents/notice.js';
 import { parentView, selectParents } from '../parents/parentRows.js';
-import { Refusal, unauthorized } from '../refusals.js';
+import { unauthorized } from '../refusals.js';
 import { turnTextsOff } from '../sms/optIn.js';
 
 const ACCESS_TOKEN_MS = 15 * MINUTE;
@@ -69,13 +70,8 @@ export const authenticateParent = async ({ db, now }, accessToken) => {
   return parent;
 };
 
-export const authenticateInformedParent = async (context, accessToken) => {
-  const parent = await authenticateParent(context, accessToken);
-  if (parent.acceptedAt === null) {
-    throw new Refusal(403, 'notice_required', 'Accept the notice first: POST /me/notice.');
-  }
-  return parent;
-};
+export const authenticateInformedParent = async (context, accessToken) =>
+  requireNotice(await authenticateParent(context, accessToken));
 
 /** Takes the refresh token too, for a sign-out made offline whose access token has since run out. */
 export const authenticateSession = async (context, token) => {

@@ -1,3 +1,4 @@
+import { requireNotice } from './notice.js';
 import { parentView, updateParent } from './parentRows.js';
 import { addDays, dateIn } from '../../rules/time.js';
 import { visibleChildren, visibleRides } from '../access/guardianship.js';
@@ -23,6 +24,7 @@ export const changeAccount = async (context, caller, { textAlerts, ...choices })
   if (textAlerts && !caller.textAlertsEnabled) {
     throw new Refusal(403, 'texts_disabled', 'textAlerts: the provider does not offer texts.');
   }
+  if (textAlerts) requireNotice(caller);
   return transact(context, async (tx) => {
     if (choices.approachMinutes) await checkActiveRides(tx, caller);
     const stored = await lockRows(tx.db, 'parents', [caller.id])

@@ -3,7 +3,13 @@ import { NOTICE_VERSION } from '../../rules/notice.js';
 import { transact } from '../db/transact.js';
 import { askToRefresh } from '../feed/append.js';
 import { toIso } from '../instants.js';
-import { invalid } from '../refusals.js';
+import { Refusal, invalid } from '../refusals.js';
+
+/** Nothing about a child leaves the server before its parent has accepted the notice once. */
+export const requireNotice = (parent) => {
+  if (parent.acceptedAt !== null) return parent;
+  throw new Refusal(403, 'notice_required', 'Accept the notice first: POST /me/notice.');
+};
 
 export const acceptNotice = async (context, parent, { version, language }) => {
   if (version !== NOTICE_VERSION) {

@@ -67,6 +67,15 @@ test('so does a trip that is 30 minutes overdue, once it falls silent', async (t
   assert.deepEqual(await causes(), ['silent']);
 });
 
+test('a reported delay puts that off by as much', async (t) => {
+  const { world, pass, causes } = await onBoard(t);
+  await world.event('delayed', { delayMinutes: 45 });
+  await pass(80 * MINUTE);
+  assert.deepEqual(await causes(), []);
+  await pass(10 * MINUTE);
+  assert.deepEqual(await causes(), ['silent']);
+});
+
 test('after a wrong-bus scan it goes by that bus', async (t) => {
   const scene = await onBoard(t, { tripId: 'other' });
   const { world, ana, pass, causes } = scene;

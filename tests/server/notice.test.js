@@ -50,3 +50,9 @@ test('having accepted only an older version blocks nothing', async (t) => {
   await world.event('boarded', { childId: 'maya' });
   assert.equal((await socket.next('alert')).type, 'boarded');
 });
+
+test('texts, which carry child data, cannot be turned on before it', async (t) => {
+  const { world } = await setUp(t, { settings: { textAlertsEnabled: true } });
+  const luis = await world.signIn('luis', { acceptNotice: false });
+  assert.equal((await luis.patch('/me', { textAlerts: true })).body.error, 'notice_required');
+});
