@@ -1,3 +1,4 @@
+import { isAlarm } from '../../rules/eventTypes.js';
 import { dateIn } from '../../rules/time.js';
 import { distinct, groupBy, indexBy } from '../collections.js';
 
@@ -51,9 +52,27 @@ const loadChildren = async (db, parentIds, today) => {
   return groupBy(current, ({ parentId }) => parentId);
 };
 
+/** The missing scans among these exceptions that are missing still, as `type + tripId + childId`. */
+const loadOpenCases = async (db, exceptions) => {
+  const rides = await db
+    .selectFrom('rides')
+    .innerJoin('trips', 'trips.id', 'rides.tripId')
+    .select(['childId', 'externalId', 'statusEvent'])
+    .where('childId', 'in', distinct(exceptions, 'childId'))
+    .where(
+      'rides.date',
+      'in',
+      exceptions.map(({ data }) => data.date)
+    )
+    .execute();
+  return new Set(
+    rides.map((ride) => JSON.parse(ride.statusEvent)?.type + ride.externalId + ride.childId)
+  );
+};
+
 /**
  * Inbox items with whom to call. People are looked up as the item is read, so that it never holds
- * an old number or a former guardian.
+ * an old number or a former guardian; so is whether a missing scan has since been `resolved`.
  */
 export const withContacts = async ({ db, now }, provider, items) => {
   if (items.length === 0) return [];
@@ -66,14 +85,17 @@ export const withContacts = async ({ db, now }, provider, items) => {
     dateIn(now(), provider.timezone)
   );
 
-  const contactsOf = ({ kind, parentId, childId }) => {
+  const openCases = await loadOpenCases(db, ofKind('exception'));
+
+  const contactsOf = ({ kind, parentId, childId, data }) => {
     if (kind === 'exception') {
       const toGuardian = ({ externalId, displayName, phone }) => ({
         id: externalId,
         name: displayName,
         phone,
       });
-      return { guardians: (guardians.get(childId) ?? []).map(toGuardian) };
+      const resolved = isAlarm(data) && !openCases.has(data.type + data.tripId + childId);
+      return { resolved, guardians: (guardians.get(childId) ?? []).map(toGuardian) };
     }
     const { externalId = null, displayName = null, phone = null } = parents.get(parentId) ?? {};
     const parent = { parentId: externalId, parentName: displayName, phone };

@@ -134,7 +134,11 @@ for (const [name, [resolve, status, words]] of Object.entries(RESOLUTIONS)) {
     const boarding = await world.event('boarded', maya);
     await world.event('cancelled');
     await pass(2 * SECOND);
+    const isResolved = async () =>
+      (await world.provider.get('/provider/conversations')).body.exceptions[0].data.resolved;
+    assert.equal(await isResolved(), false);
     await resolve({ world, boarding });
+    assert.equal(await isResolved(), true);
     const corrections = await ana.alerts('corrected');
     assert.equal(corrections.length, 1);
     assert.match(corrections[0].body, words);
