@@ -39,6 +39,8 @@ const built = fs.existsSync(OUTPUT) && fs.existsSync(STAMP) && fs.readFileSync(S
 if (built !== wanted) {
   console.error('Building the web app…');
   runStep(process.execPath, [EXPO_CLI, 'export', '--platform', 'web', '--output-dir', STAGING], {
+    // Its standard output is a long list of files; errors are on the other stream.
+    stdio: ['ignore', 'ignore', 'inherit'],
     // A server address is set for the phone app; the web app talks to the one that serves it.
     env: { ...process.env, ...EXPO_ENV, EXPO_NO_DOTENV: '1', EXPO_PUBLIC_SERVER_URL: '' },
   });
