@@ -4,9 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import Card from './Card.js';
 import CrewMember from './CrewMember.js';
+import { ALARM_TYPES } from '../../../../rules/eventTypes.js';
 import { space } from '../../../styles/theme.js';
+import DispatchActions from '../../shared/DispatchActions.js';
 
-const CrewCard = ({ ride: { vehicleNumber, driver, aide } }) => {
+/** Who is on the bus, and how to reach dispatch, unless a missing scan has put that at the top. */
+const CrewCard = ({ ride: { id, vehicleNumber, driver, aide, childStatus } }) => {
   const { t } = useTranslation();
   return (
     <Card title={t('common.bus', { bus: vehicleNumber })}>
@@ -14,6 +17,7 @@ const CrewCard = ({ ride: { vehicleNumber, driver, aide } }) => {
         {driver && <CrewMember person={driver} job={t('trip.driver')} />}
         {aide && <CrewMember person={aide} job={t('trip.aide')} />}
       </View>
+      {!ALARM_TYPES.includes(childStatus) && <DispatchActions rideId={id} />}
     </Card>
   );
 };

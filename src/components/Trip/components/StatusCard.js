@@ -12,7 +12,6 @@ import EtaLine from '../../Map/EtaLine.js';
 import { useEtaText } from '../../Map/useEtaText.js';
 import AlarmActions from '../../shared/AlarmActions.js';
 import Button from '../../shared/Button.js';
-import DispatchActions from '../../shared/DispatchActions.js';
 import EmergencyNotice from '../../shared/EmergencyNotice.js';
 import RideStatus from '../../shared/RideStatus.js';
 import StateTag from '../../shared/StateTag.js';
@@ -40,6 +39,7 @@ const StatusCard = ({ ride }) => {
       <RideStatus ride={ride} />
       {isAlarm && <AlarmActions rideId={ride.id} />}
       {isActive && <EtaLine ride={ride} />}
+      {!isAlarm && eta?.unavailable && <EmergencyNotice />}
       {!isOver(ride) && (
         <Button
           kind={isActive && !isAlarm ? 'primary' : 'secondary'}
@@ -48,8 +48,6 @@ const StatusCard = ({ ride }) => {
           onPress={() => navigation.navigate('Map', { rideId: ride.id }, { pop: true })}
         />
       )}
-      {!isAlarm && eta?.unavailable && <EmergencyNotice />}
-      {!isAlarm && <DispatchActions rideId={ride.id} />}
     </Card>
   );
 };
