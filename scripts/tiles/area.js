@@ -10,6 +10,8 @@ import { boundsOf, project, squareKey } from '../../src/components/Map/geometry/
 const CREDIT = '© OpenStreetMap contributors';
 const MAX_DEEPEST_TILES = 2500;
 const MAX_MEGABYTES = 12;
+// Estimated, so that a file is refused before the slow work of placing its labels.
+const LABEL_BYTES_A_NAME = 400;
 const CUT_SMALLER = 'Cut a smaller area with "pmtiles extract --bbox=WEST,SOUTH,EAST,NORTH".';
 
 const openArchive = async (file) => {
@@ -69,9 +71,9 @@ const drawArea = async (file) => {
     tiles[squareKey(square)] = tile;
     if (square.z === DEEPEST_ZOOM) names.push(...content.names);
     bytes += JSON.stringify(tile).length;
-    if (bytes > MAX_MEGABYTES * 1e6) {
+    if (bytes + names.length * LABEL_BYTES_A_NAME > MAX_MEGABYTES * 1e6) {
       throw new CommandError(
-        `${file} is too large: its shapes would add over ${MAX_MEGABYTES} MB to the app. ${CUT_SMALLER}`
+        `${file} is too large: it would add over ${MAX_MEGABYTES} MB to the app. ${CUT_SMALLER}`
       );
     }
   }

@@ -1,4 +1,5 @@
 const STEP_POINTS = 12;
+const STEPS_BETWEEN_SPOTS = 3;
 const MAX_BEND_POINTS = 2.5;
 
 /** Points along a line, an equal step apart. */
@@ -21,10 +22,12 @@ const spotOver = (stretch, maxBend) => {
   const [first, last] = [stretch[0], stretch.at(-1)];
   const radians = Math.atan((last.y - first.y) / (last.x - first.x));
   const middle = stretch[stretch.length >> 1];
-  const offLine = ({ x, y }) =>
-    Math.abs((y - middle.y) * Math.cos(radians) - (x - middle.x) * Math.sin(radians));
+  const [cos, sin] = [Math.cos(radians), Math.sin(radians)];
+  const offLine = ({ x, y }) => Math.abs((y - middle.y) * cos - (x - middle.x) * sin);
   const isStraight = stretch.every((point) => offLine(point) <= maxBend);
-  return isStraight ? { ...middle, angle: Math.round((radians * 180) / Math.PI) } : [];
+  return isStraight
+    ? { x: middle.x, y: middle.y, angle: Math.round((radians * 180) / Math.PI) }
+    : [];
 };
 
 /**
@@ -37,6 +40,7 @@ export const spotsAlong = (line, width, world) => {
   const fromMiddle = (index) => Math.abs(index - points.length / 2);
   return [...points.keys()]
     .filter((index) => index >= reach && index < points.length - reach)
+    .filter((index) => (index - (points.length >> 1)) % STEPS_BETWEEN_SPOTS === 0)
     .sort((a, b) => fromMiddle(a) - fromMiddle(b))
     .flatMap((at) => spotOver(points.slice(at - reach, at + reach + 1), MAX_BEND_POINTS / world));
 };

@@ -9,7 +9,7 @@ import {
   worldPoints,
 } from '../../src/components/Map/geometry/mercator.js';
 
-const ZOOMS = [9, 10, 11, 12, 12.5, 13, 13.5, 14, 14.5, 15, 15.5, 16];
+const ZOOMS = [9, 10, 11, 12, 12.5, 13, 13.5, 14, 14.5, 15, 16];
 const CLEARANCE_POINTS = 14;
 const REPEAT_POINTS = 280;
 
@@ -28,7 +28,7 @@ const KINDS = { town: 'place', district: 'place', highway: 'street', avenue: 'st
 
 /** Which parts of the map are taken at one zoom, on a grid. */
 const createOccupancy = (world) => {
-  const taken = new Set();
+  const columns = new Map();
   const namesakes = new Map();
   const cellsUnder = (label) => {
     const radians = (label.angle * Math.PI) / 180;
@@ -45,11 +45,14 @@ const createOccupancy = (world) => {
   return {
     isFree: (label) =>
       !namesakes.get(label.text)?.some((other) => isNear(label, other)) &&
-      !cellsUnder(label).some((cell) => taken.has(String(cell))),
+      !cellsUnder(label).some(([x, y]) => columns.get(x)?.has(y)),
     take: (label) => {
       namesakes.set(label.text, [...(namesakes.get(label.text) ?? []), label]);
       for (const [x, y] of cellsUnder(label)) {
-        for (const dx of [-1, 0, 1]) for (const dy of [-1, 0, 1]) taken.add(`${x + dx},${y + dy}`);
+        for (const column of [x - 1, x, x + 1]) {
+          if (!columns.has(column)) columns.set(column, new Set());
+          for (const row of [y - 1, y, y + 1]) columns.get(column).add(row);
+        }
       }
     },
   };
@@ -71,7 +74,7 @@ const chooseLabels = (names) => {
         ? [{ ...line[0], angle: 0 }]
         : spotsAlong(line, labelWidth(words), world);
       for (const spot of spots) {
-        const label = { ...words, x: spot.x, y: spot.y, angle: spot.angle, zoom };
+        const label = { text, kind: words.kind, x: spot.x, y: spot.y, angle: spot.angle, zoom };
         if (!occupancy.isFree(label)) continue;
         occupancy.take(label);
         labels.push(label);

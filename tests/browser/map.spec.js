@@ -155,3 +155,16 @@ test('when the route ends, the bus leaves the map', async ({ phone, world }) => 
   await expect(sheet(phone)).toContainText('Tracking starts when the route begins.');
   await expect(phone.page.getByTestId('bus-marker')).toHaveCount(0);
 });
+
+test.describe('in Spanish', () => {
+  test.use({ phoneOptions: { locale: 'es-US' } });
+
+  test('the sheet is readable at 200% text', async ({ phone, world }) => {
+    await world.event('route_started');
+    await world.fix(0, { agoMs: 70 * SECOND });
+    await phone.signIn(world.phones.ana);
+    await openMap(phone);
+    await expect(sheet(phone)).toContainText(/min hasta Oak & 3rdEstimación.*Posición retrasada/);
+    await expectReadableWhenLarge(phone.page);
+  });
+});

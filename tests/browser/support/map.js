@@ -24,7 +24,7 @@ export const card = (phone, child = 'Maya') => phone.page.getByTestId(`card-${ch
 export const sheet = (phone) => phone.page.getByTestId('map-sheet');
 
 export const openMap = async (phone, child = 'Maya') => {
-  await card(phone, child).getByText('Live map').click();
+  await card(phone, child).getByText(phone.t('home.openMap')).click();
   await expect(phone.page.getByTestId('stop-marker')).toBeVisible();
 };
 
