@@ -1,6 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
 import { applyEvents } from './applyEvents.js';
+import { isCorrection } from './eventLog.js';
 import { resolveEvents } from './resolveEvents.js';
 import { MINUTE } from '../../rules/durations.js';
 import { groupBy } from '../collections.js';
@@ -41,8 +42,8 @@ const toEntry = (posted, fault, receivedAt) => {
  */
 const inStoringOrder = (entries) => {
   const isOnWrongBus = ({ ride, trip }) => Boolean(ride) && ride.tripId !== trip.id;
-  const corrections = entries.filter(({ type }) => type === 'corrected');
-  const others = entries.filter(({ type }) => type !== 'corrected').sort((a, b) => a.at - b.at);
+  const corrections = entries.filter(isCorrection);
+  const others = entries.filter((entry) => !isCorrection(entry)).sort((a, b) => a.at - b.at);
   const trips = [...groupBy(others, ({ ride, trip }) => ride?.tripId ?? trip.id).values()];
   return [
     ...corrections,
@@ -81,7 +82,7 @@ export const acceptEvents = async (context, provider, events, findFault = () => 
   for (const [index, part] of intoParts(inStoringOrder(undecided())).entries()) {
     if (index > 0) await nextTurn();
     const results = await transact(context, (tx) => applyEvents(tx, provider, part));
-    for (const entry of part) entry.result = results.get(entry);
+    part.forEach((entry, place) => (entry.result = results[place]));
   }
   return entries.map(({ result }, index) => {
     const id = events[index]?.id;

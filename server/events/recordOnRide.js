@@ -1,3 +1,4 @@
+import { isCorrection } from './eventLog.js';
 import { scanFacts } from './scanFacts.js';
 import { settleScans } from './settleScans.js';
 import { MINUTE } from '../../rules/durations.js';
@@ -41,7 +42,7 @@ const isNews = (ride, event) => {
 /** Adds a provider's new events to one ride, and alerts its guardians. */
 export const recordOnRide = (journal, ride, entries, corrections) => {
   const statusBefore = foldRide(ride.state, ride.events).statusEvent;
-  for (const entry of entries.filter(({ type }) => type !== 'corrected')) {
+  for (const entry of entries.filter((one) => !isCorrection(one))) {
     const event = toEvent(entry);
     if (isScan(entry)) {
       const facts = { ...event.facts, ...scanFacts(ride, entry), repeat: true };

@@ -1,6 +1,6 @@
+import { findLogged, isCorrection } from './eventLog.js';
 import { isScan } from '../../rules/eventTypes.js';
 import { distinct, groupBy, indexBy } from '../collections.js';
-import { selectOwn } from '../db/rows.js';
 
 export const rejected = (reason, message) => ({ status: 'rejected', reason, message });
 
@@ -69,7 +69,7 @@ const findRide = (entry, rides) => {
 
 const locate = (entry, { childRides, stops }) => {
   const { childId, stopId } = entry.posted;
-  if (!childId || entry.type === 'corrected') return undefined;
+  if (!childId || isCorrection(entry)) return undefined;
   if (!childRides.has(childId)) return rejected('unknown_child');
   entry.ride = findRide(entry, childRides.get(childId));
   if (!entry.ride) return rejected('not_on_trip');
@@ -105,12 +105,11 @@ export const resolveEvents = async (db, provider, entries) => {
   for (const entry of placed) entry.result = locate(entry, { childRides, stops });
 
   // A retry is a duplicate even if its trip or child has gone since.
-  const refused = entries.filter(({ result }) => result).map((entry) => entry.posted.id);
-  const stored =
-    refused.length === 0
-      ? []
-      : await selectOwn(db, 'providerEvents', provider.id, refused).select('externalId').execute();
-  const seen = new Set(distinct(stored, 'externalId'));
+  const seen = await findLogged(
+    db,
+    provider,
+    entries.filter(({ result }) => result)
+  );
   for (const entry of entries) {
     if (seen.has(entry.posted.id)) entry.result = { status: 'duplicate' };
     else if (!entry.result) seen.add(entry.posted.id);

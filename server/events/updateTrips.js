@@ -60,7 +60,7 @@ export const updateTrips = async (tx, provider, { trips, entries, checkAt }) => 
     const before = trips.get(id);
     const after = own.reduce(afterEvent, before);
     if (isDeepStrictEqual(after, before)) continue;
-    const { id: tripId, routeId, ...columns } = after;
+    const { id: tripId, ...columns } = after;
     await tx.db.updateTable('trips').set(columns).where('id', '=', tripId).execute();
     if (after.state !== before.state) moved.push(after);
   }
