@@ -1,4 +1,9 @@
+import { isOver } from '../../rules/rideStatus.js';
 import { groupBy } from '../collections.js';
+
+// Once it is under way, a ride moves only to the bus that the child was scanned on.
+const canMove = (ride, tripId) =>
+  ride.statusEvent ? ride.wrongTripId === tripId && !isOver(ride) : ride.state === 'scheduled';
 
 /**
  * Pairs the rides that trips should have with those they had. A child who moves to another bus for
@@ -17,13 +22,12 @@ export const matchRides = (stored, wanted) => {
     return { before, after };
   });
 
+  const leaving = groupBy([...unmatched.values()], journeyOf);
+  for (const pair of pairs.filter(({ before }) => !before)) {
+    const candidates = leaving.get(journeyOf(pair.after)) ?? [];
+    const index = candidates.findIndex((ride) => canMove(ride, pair.after.tripId));
+    if (index >= 0) [pair.before] = candidates.splice(index, 1);
+  }
   // A child who has been scanned is on that bus, whatever the roster now says.
-  const leaving = [...unmatched.values()].filter(({ statusEvent }) => !statusEvent);
-  const movable = groupBy(
-    leaving.filter(({ state }) => state === 'scheduled'),
-    journeyOf
-  );
-  for (const pair of pairs) pair.before ??= movable.get(journeyOf(pair.after))?.shift();
-  const moved = new Set(pairs.map(({ before }) => before));
-  return { pairs, removed: leaving.filter((ride) => !moved.has(ride)) };
+  return { pairs, removed: [...leaving.values()].flat().filter(({ statusEvent }) => !statusEvent) };
 };
