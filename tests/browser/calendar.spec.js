@@ -94,6 +94,11 @@ test('the reason is optional, at most 200 characters, and safe from a stray tap'
   await expect(calendar.sheet).toBeHidden();
   await expect(calendar.ride).toContainText('Expected to ride');
 
+  await calendar.skip.click();
+  await calendar.reason.click();
+  await phone.page.touchscreen.tap(200, 200);
+  await expect(calendar.sheet).toBeHidden();
+
   await calendar.skipBecause('');
   await expect.poll(decisionsOf(world)).toMatchObject([{ decision: 'skipped', reason: null }]);
 });
