@@ -33,15 +33,22 @@ const schoolDay = fc
   )
   .map((parts) => parts.flat());
 
+const comeOnline = async (phone) => {
+  if (!phone.radio.connected) phone.setAirplaneMode(false);
+  await phone.reaches('liveAtom', true);
+  await phone.reaches('loadStatusAtom', 'loaded');
+};
+
 const FAULTS = {
-  none: () => {},
+  none: (_, phone) => comeOnline(phone),
   socketDrop: ({ server }) => server.dropSockets(),
   serverRestart: ({ server }) => server.restart(),
   airplaneMode: (_, phone) => phone.setAirplaneMode(phone.radio.connected),
-  lostFrame: (_, { radio }) => {
-    radio.lets = () => {
-      radio.lets = () => true;
-      return false;
+  lostAlertFrame: async (_, phone) => {
+    await comeOnline(phone);
+    phone.radio.lets = ({ kind }) => {
+      if (kind === 'alert') phone.radio.lets = () => true;
+      return kind !== 'alert';
     };
   },
   appRestart: async (_, phone) => {
@@ -54,7 +61,7 @@ const FAULTS = {
   },
 };
 
-/** A day, and how it is delivered: shuffled, partly twice, in batches with a fault after each. */
+/** A day, and how it is delivered: shuffled, partly twice, in batches with a fault before each. */
 const deliveredDay = schoolDay.chain((events) =>
   fc.record({
     events: fc.constant(events),
@@ -63,7 +70,10 @@ const deliveredDay = schoolDay.chain((events) =>
       return fc.shuffledSubarray(all, { minLength: all.length });
     }),
     steps: fc.array(
-      fc.tuple(fc.integer({ min: 1, max: 4 }), fc.constantFrom(...Object.keys(FAULTS))),
+      fc.tuple(
+        fc.integer({ min: 1, max: 4 }),
+        fc.constantFrom(...Object.keys(FAULTS), 'none', 'lostAlertFrame')
+      ),
       {
         minLength: 6,
         maxLength: 10,
@@ -99,13 +109,13 @@ const play = async (scene, phone, { arrivals, steps }) => {
     return { ...event, tripId: 'trip-1', at: new Date(start + minute * MINUTE).toISOString() };
   });
   for (const [size, fault] of [...steps, [Infinity, 'none']]) {
-    const events = waiting.splice(0, size);
-    if (events.length > 0) {
-      // A restart can cut the provider's connection too, and then it sends the batch again.
-      const results = await waitFor(() => scene.world.postEvents(events).catch(() => null));
-      assert.ok(results.every(({ status }) => status !== 'rejected'));
-    }
+    // Faults after the last event would only give a reload the chance to hide a loss.
+    if (waiting.length === 0) break;
     await FAULTS[fault](scene, phone);
+    const events = waiting.splice(0, size);
+    // A restart can cut the provider's connection too, and then it sends the batch again.
+    const results = await waitFor(() => scene.world.postEvents(events).catch(() => null));
+    assert.ok(results.every(({ status }) => status !== 'rejected'));
   }
   phone.radio.lets = () => true;
   phone.setAirplaneMode(true);
