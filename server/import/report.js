@@ -66,8 +66,11 @@ export const describePlan = (plan, limit) =>
     ]);
 
 /** What the import passes over, so that nobody takes it for done. */
-export const describeOmissions = ({ tally: { leftAlone } }, term, today) =>
-  [
+export const describeOmissions = (plan, term, today) => {
+  const { leftAlone } = plan.tally;
+  return [
+    droppedRiders(plan).length > 0 &&
+      'Guardians still see the name and history of a removed child, until DELETE /provider/children/:id.',
     leftAlone.started > 0 &&
       `Left as they are: ${count(leftAlone.started, 'trip')} already started or cancelled.`,
     leftAlone.foreign > 0 &&
@@ -76,3 +79,4 @@ export const describeOmissions = ({ tally: { leftAlone } }, term, today) =>
     term.to < today && `The whole term is in the past. Today is ${today}.`,
     ...term.strayBreaks.map(({ first }) => `--except ${first} is outside the term.`),
   ].filter(Boolean);
+};
