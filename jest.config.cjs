@@ -18,6 +18,8 @@ const project = (platform) => ({
   roots: ['<rootDir>/tests/app'],
   testMatch: ['**/*.test.js'],
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/app/support/setup.js'],
+  // Metro compiles this one from its source too, and its worklets break if it is not.
+  moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
   transformIgnorePatterns: [`/node_modules/(?!${PUBLISHED_UNCOMPILED.join('|')})`],
 });
 

@@ -71,28 +71,19 @@ test(
 );
 
 test(
-  'Calendar, Dispatch and Settings reach the server',
+  'Dispatch, Settings and Calendar reach the server',
   withPhone(
     async ({ phone, server }) => {
       const inbox = async () =>
         (await server.call('world.provider.get', '/provider/inbox?after=0')).body.items;
       await phone.signIn();
 
-      await phone.tap('Calendar');
-      await phone.tap(/^Skip/);
-      await phone.type('Reason (optional)', 'sick');
-      await phone.tap('Skip ride');
-      await phone.until(async () =>
-        expect(await inbox()).toMatchObject([{ data: { reason: 'sick' } }])
-      );
-      await phone.back();
-
       await phone.tap('Dispatch');
       await phone.type('Message to dispatch', 'No encuentro a mi hija');
       await phone.see('This app cannot send help.');
       await phone.tap('Send');
       await phone.see('Sent, not read yet');
-      expect((await inbox())[1].data).toMatchObject({
+      expect((await inbox())[0].data).toMatchObject({
         body: 'No encuentro a mi hija',
         urgent: true,
       });
@@ -112,6 +103,17 @@ test(
       await phone.find('Role', 'switch', { name: /^Delays/, checked: false });
       await phone.tap('Español');
       await phone.seeScreen('Ajustes');
+      await phone.tap('English');
+      await phone.back();
+
+      // Last, since the sheet cannot slide shut with nothing to measure it.
+      await phone.tap('Calendar');
+      await phone.tap(/^Skip/);
+      await phone.type('Reason (optional)', 'sick');
+      await phone.tap('Skip ride');
+      await phone.until(async () =>
+        expect((await inbox()).at(-1).data).toMatchObject({ decision: 'skipped', reason: 'sick' })
+      );
     },
     { minutesAway: 180 }
   )
