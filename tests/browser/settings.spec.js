@@ -61,6 +61,18 @@ test('a change that cannot be saved is put back, and says so', async ({ phone, w
   await expect(toggle(phone, 'Delays')).not.toBeChecked();
 });
 
+test('no toggle shows until its value is known', async ({ phone, world }) => {
+  await phone.context.route('**/me/alert-preferences', (route) => route.abort());
+  await phone.enterCode(world.phones.ana);
+  await phone.acceptNotice();
+  await phone.button('Settings').click();
+  await expect(phone.text("This couldn't be loaded.")).toBeVisible();
+  await expect(toggle(phone, 'Delays')).toHaveCount(0);
+
+  await phone.context.unroute('**/me/alert-preferences');
+  await expect(toggle(phone, 'Delays')).toBeChecked({ timeout: 60_000 });
+});
+
 test('the approach alert comes 2 to 15 minutes before', async ({ phone, world }) => {
   const otherDevice = await world.signIn('ana');
   await openSettings(phone, world);

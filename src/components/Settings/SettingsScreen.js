@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import AlertToggle from './components/AlertToggle.js';
+import AlertsSection from './components/AlertsSection.js';
 import BiometricsRow from './components/BiometricsRow.js';
 import DeliverySection from './components/DeliverySection.js';
 import ExportRow from './components/ExportRow.js';
@@ -8,19 +8,16 @@ import HelpSection from './components/HelpSection.js';
 import LanguageRow from './components/LanguageRow.js';
 import Section from './components/Section.js';
 import SignOutRow from './components/SignOutRow.js';
-import { PREFERENCE_TYPES } from '../../../rules/eventTypes.js';
+import PermissionBanner from '../Home/components/PermissionBanner.js';
 import Screen from '../shared/Screen.js';
 
 const SettingsScreen = () => {
   const { t } = useTranslation();
   return (
     <Screen title={t('settings.title')} scroll>
+      <PermissionBanner />
       <DeliverySection />
-      <Section title={t('settings.alerts.title')}>
-        {PREFERENCE_TYPES.map((type) => (
-          <AlertToggle key={type} type={type} />
-        ))}
-      </Section>
+      <AlertsSection />
       <Section title={t('settings.phone')}>
         <LanguageRow />
         <BiometricsRow />
