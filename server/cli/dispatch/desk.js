@@ -3,6 +3,7 @@ import { createOutbox } from './outbox.js';
 import { paint } from '../paint.js';
 import {
   addressee,
+  describeAllClear,
   describeDecision,
   describeException,
   describeList,
@@ -16,7 +17,9 @@ import { plainText } from '../plainText.js';
 
 const EARLIER_MESSAGES_SHOWN = 4;
 
-const isPressing = ({ data }) => Boolean(data.urgent) || data.type === 'drop_off_missing';
+const isPressing = ({ data }) =>
+  Boolean(data.urgent) || (data.type === 'drop_off_missing' && !data.resolved);
+const rings = ({ kind, data }) => kind !== 'decision' && !data.resolved;
 
 /** What the dispatcher sees and can do: news in, replies out, and the prompt that sums it up. */
 export const createDesk = ({ client, screen, timezone }) => {
@@ -34,7 +37,9 @@ export const createDesk = ({ client, screen, timezone }) => {
   const describeItem = {
     message: (data) => describeMessage(conversations.receive(data), data, timezone),
     exception: (data) =>
-      describeException(data, data.guardians.map(conversations.withParent), timezone),
+      data.resolved
+        ? describeAllClear(data, timezone)
+        : describeException(data, data.guardians.map(conversations.withParent), timezone),
     decision: (data) => data.date === dateIn(Date.now(), timezone) && describeDecision(data),
   };
 
@@ -47,7 +52,7 @@ export const createDesk = ({ client, screen, timezone }) => {
       const text = describeItem[kind]?.(data);
       if (text) screen.print(text);
     }
-    if (items.some(({ kind }) => kind !== 'decision')) screen.bell();
+    if (items.some(rings)) screen.bell();
   };
 
   const keepWaiting = (parentIds) => {

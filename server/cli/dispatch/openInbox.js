@@ -9,18 +9,21 @@ const identify = ({ kind, seq, data }) =>
   JSON.stringify(
     {
       message: [data.parentId, data.id],
-      exception: [data.type, data.tripId, data.childId, data.at],
+      exception: [data.type, data.tripId, data.childId, data.at, data.resolved],
     }[kind] ?? [seq, data.updatedAt]
   );
 
 /**
  * Reads the provider's inbox. `waiting()` gives what is unanswered now; `follow()` then gives
- * each later item once, through outages, until `signal` aborts or the key is refused. In quiet
- * moments it tells `onWaiting` which parents still wait, since a colleague may have answered.
+ * each later item once, through outages, until `signal` aborts or the key is refused.
+ *
+ * Two things make no inbox item, so it also looks for them now and then: an exception that has
+ * been resolved is given again, and `onWaiting` hears which parents no colleague has answered.
  */
 export const openInbox = (client, signal) => {
   const seen = new Set();
   let cursor = Infinity;
+  let lookedAt;
 
   const unseen = (items) =>
     items.filter((item) => !seen.has(identify(item)) && seen.add(identify(item)));
@@ -30,6 +33,7 @@ export const openInbox = (client, signal) => {
       signal,
       timeout: POLL_TIMEOUT_MS,
     });
+    lookedAt = Date.now();
     // The server is behind us only after a restore from backup.
     cursor = Math.min(cursor, seq);
     onWaiting?.(conversations.map(({ parentId }) => parentId));
@@ -51,8 +55,8 @@ export const openInbox = (client, signal) => {
     try {
       for (;;) {
         try {
-          const items = await next();
-          onItems(items.length > 0 ? items : await waiting(onWaiting));
+          onItems(await next());
+          if (Date.now() - lookedAt >= WAIT_SECONDS * SECOND) onItems(await waiting(onWaiting));
         } catch (error) {
           if (!error.temporary) throw error;
           onLost?.(error);

@@ -71,6 +71,11 @@ export const describeException = (exception, guardians, timezone) => {
   ].join('\n');
 };
 
+export const describeAllClear = (exception, timezone) => {
+  const what = `the missing scan of ${when(exception.at, timezone)}`;
+  return paint('green', plainText(`Resolved: ${what} · ${riding(exception.childName, exception)}`));
+};
+
 export const describeDecision = (row) => {
   const news = { skipped: 'Skipped', confirmed: 'Confirmed' }[row.decision] ?? 'Expected again';
   const line = `${news} this ${RIDE_NAMES[row.direction]}: ${riding(row.childName, row)}`;
