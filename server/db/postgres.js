@@ -2,6 +2,7 @@ import { PostgresDialect, PostgresQueryCompiler } from 'kysely';
 import pg from 'pg';
 
 import { inListOf } from './listParameter.js';
+import { preparedNameOf } from './prepared.js';
 
 export const isPostgresUrl = (databaseUrl) => /^postgres(ql)?:\/\//.test(databaseUrl);
 
@@ -16,12 +17,21 @@ class Compiler extends PostgresQueryCompiler {
   }
 }
 
+// Planning a join of many tables takes ten times as long as running it.
+class Client extends pg.Client {
+  query(text, ...rest) {
+    const name = preparedNameOf(text);
+    return super.query(name ? { name, text } : text, ...rest);
+  }
+}
+
 export const postgresDialect = (connectionString) => {
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
   const pool = new pg.Pool({
     connectionString,
     types,
+    Client,
     max: 16,
     connectionTimeoutMillis: 10_000,
     // A node that freezes in a transaction must not hold its locks for ever.

@@ -12,7 +12,7 @@ class Compiler extends SqliteQueryCompiler {
     if (!list) return super.visitBinaryOperation(node);
     this.visitNode(node.leftOperand);
     this.append(' in (select value from json_each(');
-    this.appendValue(JSON.stringify(list));
+    this.appendValue(list);
     this.append('))');
   }
 
@@ -29,17 +29,49 @@ class Driver extends SqliteDriver {
   }
 }
 
+const toBindable = (value) => (Array.isArray(value) ? JSON.stringify(value) : value);
+
+/** A statement as Kysely uses it. The binding's own row objects are slow both to make and to read. */
+const toStatement = (statement) => {
+  const { reader, source } = statement;
+  const names = reader
+    ? statement
+        .raw()
+        .columns()
+        .map(({ name }) => name)
+    : [];
+  const blank = Object.fromEntries(names.map((name) => [name, null]));
+  const toRow = (values) => {
+    const row = { ...blank };
+    for (let index = 0; index < names.length; index++) row[names[index]] = values[index];
+    return row;
+  };
+  return {
+    reader,
+    source,
+    all: (parameters) => statement.all(parameters.map(toBindable)).map(toRow),
+    run: (parameters) => statement.run(parameters.map(toBindable)),
+  };
+};
+
+const PRAGMAS = [
+  'journal_mode = WAL',
+  'synchronous = FULL',
+  'secure_delete = FAST',
+  // Every `in` list and sort makes a temporary table.
+  'temp_store = MEMORY',
+];
+
 const openFile = (file) => {
   mkdirSync(path.dirname(file), { recursive: true });
   // It holds children's names and stops: only the server's own account may read it.
   closeSync(openSync(file, 'a', 0o600));
   const database = new Database(file);
-  const pragmas = ['journal_mode = WAL', 'synchronous = FULL', 'secure_delete = FAST'];
-  for (const pragma of pragmas) database.pragma(pragma);
+  for (const pragma of PRAGMAS) database.pragma(pragma);
   const statements = new LRUCache({
     maxSize: 1_000_000,
     sizeCalculation: (statement) => statement.source.length,
-    memoMethod: (text) => database.prepare(text),
+    memoMethod: (text) => toStatement(database.prepare(text)),
   });
   return { prepare: (text) => statements.memo(text), close: () => database.close() };
 };

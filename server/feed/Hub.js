@@ -6,11 +6,11 @@ import { cursorOf, readFrames } from './read.js';
 import { SECOND } from '../../rules/durations.js';
 import { HEARTBEAT_MS } from '../../rules/limits.js';
 import { isOver } from '../../rules/rideStatus.js';
-import { chunk, groupBy } from '../collections.js';
+import { chunk, distinct, groupBy } from '../collections.js';
 
 const PARENTS_PER_READ = 100;
 const FRAMES_PER_READ = 2000;
-const PARENTS_PER_AUDIT = 250;
+const PARENTS_PER_AUDIT = 100;
 
 /** This node's open sockets. When woken, it reads the feed past each one's number and sends it. */
 export class Hub {
@@ -70,10 +70,13 @@ export class Hub {
       if (dueAt > now) break;
       due.push(connection);
     }
-    await this.audit([...new Set(due.map(({ parentId }) => parentId))]);
-    for (const connection of due) {
-      if (connection.isBehind) connection.webSocket.terminate();
-      else if (this.#heartbeats.delete(connection)) this.#beat(connection);
+    for (const some of chunk(due, PARENTS_PER_AUDIT)) {
+      await this.audit(distinct(some, 'parentId'));
+      for (const connection of some) {
+        if (connection.isBehind) connection.webSocket.terminate();
+        else if (this.#heartbeats.delete(connection)) this.#beat(connection);
+      }
+      await nextTurn();
     }
   }
 
@@ -114,7 +117,7 @@ export class Hub {
     const frames = await readFrames(db, cursors, FRAMES_PER_READ);
 
     const refreshed = frames.filter(({ kind }) => kind === 'refresh');
-    await this.audit([...new Set(refreshed.map(({ parentId }) => parentId))]);
+    await this.audit(distinct(refreshed, 'parentId'));
     for (const [parentId, own] of groupBy(frames, (frame) => frame.parentId)) {
       const endedRides = own.filter(({ ride }) => ride && isOver(ride));
       for (const connection of readers.get(parentId)) {

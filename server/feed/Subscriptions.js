@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { Sender } from 'ws';
 
 import { toIso } from '../instants.js';
@@ -6,6 +7,9 @@ import { toIso } from '../instants.js';
 
 const TEXT_FRAME = { fin: true, opcode: 1 };
 const OPENING = '{"kind":"position","data":{"rideId":"';
+
+// How long positions may be written before requests get a turn.
+const SLICE_MS = { least: 0.25, most: 20 };
 
 /**
  * Ride ids are all of one length, so a fix's frames differ only in that id: the header and the rest
@@ -24,6 +28,9 @@ const sendFix = (subscriptions, { lat, lng, heading, speedKph, recordedAt }) => 
 /** Which sockets follow which bus. */
 export class Subscriptions {
   #byTrip = new Map();
+  /** The fix that each trip's followers are waiting for, oldest first. */
+  #unsent = new Map();
+  #isSending = false;
 
   /** Replaces any earlier subscription to the ride, and sends the bus's latest fix, if any. */
   add(connection, { rideId, tripId }, latestFix) {
@@ -32,7 +39,7 @@ export class Subscriptions {
     connection.subscriptions = [...connection.subscriptions, subscription];
     if (!this.#byTrip.has(tripId)) this.#byTrip.set(tripId, new Set());
     this.#byTrip.get(tripId).add(subscription);
-    if (latestFix) sendFix([subscription], latestFix);
+    if (latestFix && !this.#unsent.has(tripId)) sendFix([subscription], latestFix);
   }
 
   remove(connection, rideId) {
@@ -44,8 +51,37 @@ export class Subscriptions {
     if (followers.size === 0) this.#byTrip.delete(subscription.tripId);
   }
 
+  /**
+   * A city's buses in one request are thousands of writes, so they go out a slice at a time and an
+   * alert never waits for them all. Nothing piles up: a bus's next fix forces out its last.
+   */
   broadcast(tripId, fix) {
-    const followers = this.#byTrip.get(tripId);
-    if (followers) sendFix(followers, fix);
+    if (this.#unsent.has(tripId)) this.#send(tripId);
+    if (!this.#byTrip.has(tripId)) return;
+    this.#unsent.set(tripId, fix);
+    if (!this.#isSending) this.#sendInSlices();
+  }
+
+  #send(tripId) {
+    const fix = this.#unsent.get(tripId);
+    this.#unsent.delete(tripId);
+    sendFix(this.#byTrip.get(tripId) ?? [], fix);
+  }
+
+  async #sendInSlices() {
+    this.#isSending = true;
+    let othersMs = 0;
+    while (this.#unsent.size > 0) {
+      // On a busy node a slice grows with the other work, so that the buses keep moving.
+      const endsAt = performance.now() + Math.min(SLICE_MS.least + othersMs / 4, SLICE_MS.most);
+      for (const tripId of this.#unsent.keys()) {
+        this.#send(tripId);
+        if (performance.now() > endsAt) break;
+      }
+      const pausedAt = performance.now();
+      await nextTurn();
+      othersMs = performance.now() - pausedAt;
+    }
+    this.#isSending = false;
   }
 }

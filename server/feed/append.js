@@ -1,5 +1,17 @@
 import { distinct, groupBy } from '../collections.js';
+import { prepared } from '../db/prepared.js';
 import { insertRows, lockRows } from '../db/rows.js';
+
+const lockCounters = prepared((db, ids) =>
+  lockRows(db, 'parents', [ids]).select(['id', 'feedSeq'])
+);
+
+const advanceCounters = prepared((db, ids, added) =>
+  db
+    .updateTable('parents')
+    .set((eb) => ({ feedSeq: eb('feedSeq', '+', added) }))
+    .where('id', 'in', [ids])
+);
 
 /**
  * Numbers frames from each parent's own counter, which stays locked until commit, so a parent's
@@ -10,9 +22,7 @@ import { insertRows, lockRows } from '../db/rows.js';
  */
 export const appendFrames = async (tx, frames) => {
   if (frames.length === 0) return;
-  const parents = await lockRows(tx.db, 'parents', distinct(frames, 'parentId'))
-    .select(['id', 'feedSeq'])
-    .execute();
+  const parents = await lockCounters(tx.db, distinct(frames, 'parentId'));
   const framesOf = groupBy(frames, ({ parentId }) => parentId);
   const createdAt = tx.now();
 
@@ -25,11 +35,7 @@ export const appendFrames = async (tx, frames) => {
   );
   await insertRows(tx.db, 'feed', rows);
   for (const [added, same] of groupBy(parents, ({ id }) => framesOf.get(id).length)) {
-    await tx.db
-      .updateTable('parents')
-      .set((eb) => ({ feedSeq: eb('feedSeq', '+', added) }))
-      .where('id', 'in', distinct(same, 'id'))
-      .execute();
+    await advanceCounters(tx.db, distinct(same, 'id'), added);
   }
   tx.signal('framesAdded', distinct(parents, 'id'));
 };

@@ -3,6 +3,16 @@ import { isOver } from '../../rules/rideStatus.js';
 import { listFollowers } from '../access/guardianship.js';
 import { idleLimit } from '../auth/sessions.js';
 import { distinct, indexBy } from '../collections.js';
+import { prepared } from '../db/prepared.js';
+
+const loadLiveSessions = prepared((db, ids, usedSince) =>
+  db
+    .selectFrom('sessions')
+    .innerJoin('parents', 'parents.id', 'sessions.parentId')
+    .select(['sessions.id', 'feedSeq'])
+    .where('sessions.id', 'in', [ids])
+    .where('lastUsedAt', '>', usedSince)
+);
 
 const auditSubscriptions = async (db, subscriptions, held) => {
   if (held.length === 0) return;
@@ -21,13 +31,7 @@ const auditSubscriptions = async (db, subscriptions, held) => {
  * @returns {Promise<string[]>} the parents who have frames that a socket has not been sent
  */
 export const auditConnections = async ({ db, now }, subscriptions, connections) => {
-  const live = await db
-    .selectFrom('sessions')
-    .innerJoin('parents', 'parents.id', 'sessions.parentId')
-    .select(['sessions.id', 'feedSeq'])
-    .where('sessions.id', 'in', distinct(connections, 'sessionId'))
-    .where('lastUsedAt', '>', idleLimit(now()))
-    .execute();
+  const live = await loadLiveSessions(db, distinct(connections, 'sessionId'), idleLimit(now()));
   const sessions = indexBy(live, 'id');
   for (const connection of connections) {
     const session = sessions.get(connection.sessionId);

@@ -1,41 +1,45 @@
 import { sql } from 'kysely';
 
 import { concernsOwnChild } from '../access/guardianship.js';
+import { prepared } from '../db/prepared.js';
 import { toIso } from '../instants.js';
 import { Refusal } from '../refusals.js';
 import { attachRoutes } from '../rides/rideView.js';
 
 const SYNC_PAGE = 500;
 
-/**
- * The frames past each `[parentId, seq]` cursor, in order, each as `json` to send. What the parent
- * may no longer see comes as `refresh`. Rides are stored without their route, which is large.
- */
-export const readFrames = async (db, cursors, limit) => {
-  const pairs = cursors.map(([parentId, seq]) => sql`(${parentId}, cast(${seq} as bigint))`);
-  const rows = await db
-    .with('cursors(parentId, after)', () => sql`(values ${sql.join(pairs)})`)
-    .selectFrom('cursors')
+// Both databases read a JSON object as rows of `key` and `value`.
+const loadPastCursors = prepared((db, cursors, limit) =>
+  db
+    .selectFrom(sql`json_each(${cursors})`.as('cursors'))
     .innerJoin('feed', (join) =>
-      join.onRef('feed.parentId', '=', 'cursors.parentId').onRef('feed.seq', '>', 'cursors.after')
+      join
+        .onRef('feed.parentId', '=', 'cursors.key')
+        .on('feed.seq', '>', sql`cast(cast(cursors.value as text) as bigint)`)
     )
-    .innerJoin('parents', 'parents.id', 'cursors.parentId')
+    .innerJoin('parents', 'parents.id', 'cursors.key')
     .innerJoin('providers', 'providers.id', 'parents.providerId')
     .select(['feed.parentId', 'seq', 'kind', 'data', 'feed.createdAt', 'messagingEnabled'])
     .select((eb) => concernsOwnChild('feed')(eb).as('visible'))
     .orderBy('feed.parentId')
     .orderBy('seq')
     .limit(limit)
-    .execute();
+);
 
-  const frames = rows.map(({ visible, messagingEnabled, ...frame }) => {
-    const shown = visible && (messagingEnabled || frame.kind !== 'message');
-    if (!shown) return { ...frame, kind: 'refresh', data: '{}' };
-    return frame.kind === 'ride' ? { ...frame, ride: JSON.parse(frame.data) } : frame;
+/**
+ * The frames past each `[parentId, seq]` cursor, in order, each as `json` to send. What the parent
+ * may no longer see comes as `refresh`. Rides are stored without their route, which is large.
+ */
+export const readFrames = async (db, cursors, limit) => {
+  const rows = await loadPastCursors(db, JSON.stringify(Object.fromEntries(cursors)), limit);
+  const frames = rows.map(({ parentId, seq, kind, data, createdAt, visible, messagingEnabled }) => {
+    const shown = visible && (messagingEnabled || kind !== 'message');
+    if (!shown) return { parentId, seq, kind: 'refresh', data: '{}', createdAt };
+    return { parentId, seq, kind, data, createdAt, ride: kind === 'ride' && JSON.parse(data) };
   });
   await attachRoutes(
     db,
-    frames.flatMap(({ ride }) => ride ?? [])
+    frames.flatMap(({ ride }) => ride || [])
   );
   for (const frame of frames) {
     const data = frame.ride ? JSON.stringify(frame.ride) : frame.data;

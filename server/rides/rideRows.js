@@ -1,3 +1,5 @@
+import { prepared } from '../db/prepared.js';
+
 /** Rides with all that their views, their alerts' words and the provider's inbox need. */
 export const selectRides = (db) =>
   db
@@ -43,7 +45,7 @@ export const selectRides = (db) =>
       'rideDecisions.updatedAt as decidedAt',
     ]);
 
-export const loadRides = (db, ids) => selectRides(db).where('rides.id', 'in', ids).execute();
+export const loadRides = prepared((db, ids) => selectRides(db).where('rides.id', 'in', [ids]));
 
 /** How the provider knows a ride. */
 export const rideForProvider = (ride) => ({

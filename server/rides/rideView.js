@@ -1,6 +1,7 @@
 import { cutoffTime } from '../../rules/cutoff.js';
 import { childStatusOf } from '../../rules/rideStatus.js';
 import { distinct, indexBy } from '../collections.js';
+import { prepared } from '../db/prepared.js';
 import { scheduledInstant, toIso } from '../instants.js';
 
 export const eventView = ({ id, rideId, type, delayMinutes, message, at, voided, facts }) => ({
@@ -72,15 +73,14 @@ export const rideFrame = (ride, parentId) => ({
   data: rideView(ride, parentId),
 });
 
+const loadRoutes = prepared((db, ids) =>
+  db.selectFrom('routes').select(['id', 'name', 'polyline']).where('id', 'in', [ids])
+);
+
 /** Completes ride views, reading each route's long polyline once. */
 export const attachRoutes = async (db, views) => {
   if (views.length === 0) return views;
-  const rows = await db
-    .selectFrom('routes')
-    .select(['id', 'name', 'polyline'])
-    .where('id', 'in', distinct(views, 'routeId'))
-    .execute();
-  const routes = indexBy(rows, 'id');
+  const routes = indexBy(await loadRoutes(db, distinct(views, 'routeId')), 'id');
   for (const view of views) view.route = routes.get(view.routeId);
   return views;
 };

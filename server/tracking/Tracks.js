@@ -1,3 +1,5 @@
+import { prepared } from '../db/prepared.js';
+
 /**
  * @typedef {object} Track what is known of an active trip's bus
  * @property {string} tripId
@@ -7,6 +9,10 @@
  * @property {string} visits see `recordVisits`
  * @property {object[]} doubted the latest fixes in a row that were too far from `fix` to believe
  */
+
+const loadSaved = prepared((db, tripIds) =>
+  db.selectFrom('vehiclePositions').selectAll().where('tripId', 'in', [tripIds])
+);
 
 /** Each active trip's track, in memory on every node. The database has a copy a moment older. */
 export class Tracks {
@@ -38,11 +44,7 @@ export class Tracks {
 
   /** The newer of memory and the database for each trip: a restart or another node may be ahead. */
   async latest(db, tripIds) {
-    const saved = await db
-      .selectFrom('vehiclePositions')
-      .selectAll()
-      .where('tripId', 'in', tripIds)
-      .execute();
+    const saved = await loadSaved(db, tripIds);
     const tracks = new Map(tripIds.map((tripId) => [tripId, this.get(tripId)]));
     for (const { tripId, recordedAt, track } of saved) {
       if (recordedAt > (this.get(tripId)?.fix.recordedAt ?? 0))
