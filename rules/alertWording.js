@@ -1,4 +1,4 @@
-import { translator } from './i18n.js';
+import { plainTranslator } from './i18n.js';
 import { formatClock, formatDay, formatMinutes, formatTime } from './time.js';
 
 const CHANGE_FORMATS = { time: formatTime, date: formatDay };
@@ -86,7 +86,7 @@ const WORDINGS = {
  */
 export const wordAlert = ({ type, at, facts }, reader) => {
   const { language, forText } = reader;
-  const t = translator(language);
+  const t = plainTranslator(language);
   const place = forText && !facts.atSchool ? null : facts.place;
   const common = {
     child: facts.child,
@@ -95,7 +95,7 @@ export const wordAlert = ({ type, at, facts }, reader) => {
     time: formatClock(at, reader),
     atPlace: place ? t('alerts.atPlace', { place }) : '',
   };
-  const say = (key, values) => t(`alerts.${key}`, { replace: { ...common, ...values } });
+  const say = (key, values) => t(`alerts.${key}`, { ...common, ...values });
   const [title, ...sentences] = WORDINGS[type](say, facts, reader);
   const late =
     facts.lateMinutes && say('late', { duration: formatMinutes(facts.lateMinutes, language) });

@@ -5,7 +5,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { fromZonedTime } from 'date-fns-tz';
 
 import { DAY } from './durations.js';
-import { translator } from './i18n.js';
+import { plainTranslator } from './i18n.js';
 
 export const DATE_LOCALES = { en: enUS, es };
 
@@ -46,7 +46,7 @@ export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / D
 export const formatTime = (time, language) => {
   const [hour, minute] = time.split(':');
   const key = hour < 12 ? 'time.morning' : 'time.afternoon';
-  return translator(language)(key, { clock: `${hour % 12 || 12}:${minute}` });
+  return plainTranslator(language)(key, { clock: `${hour % 12 || 12}:${minute}` });
 };
 
 /** An instant as "3:05 PM" on the provider's clocks. */
@@ -55,14 +55,14 @@ export const formatClock = (instant, { timezone, language }) =>
 
 /** `2027-03-12` as "Fri, Mar 12". */
 export const formatDay = (date, language) =>
-  format(parseISO(date), translator(language)('time.dayPattern'), {
+  format(parseISO(date), plainTranslator(language)('time.dayPattern'), {
     locale: DATE_LOCALES[language],
   });
 
 /** 75 as "1 h 15 min". */
 export const formatMinutes = (total, language) => {
   const [hours, minutes] = [Math.floor(total / 60), total % 60];
-  const t = translator(language);
+  const t = plainTranslator(language);
   if (hours === 0) return t('time.minutes', { minutes });
   return t(minutes === 0 ? 'time.hours' : 'time.hoursAndMinutes', { hours, minutes });
 };

@@ -3,6 +3,7 @@
  * them at this moment. Everything that reads or sends a child's data starts here.
  */
 import { groupBy } from '../collections.js';
+import { prepared } from '../db/prepared.js';
 import { required } from '../refusals.js';
 import { selectRides } from '../rides/rideRows.js';
 
@@ -31,33 +32,37 @@ export const visibleRides = (db, parentId) =>
 export const visibleAlerts = (db, parentId) =>
   db.selectFrom('alerts').where('alerts.parentId', '=', parentId).where(concernsOwnChild('alerts'));
 
+const loadVisibleRide = prepared((db, parentId, rideId) =>
+  visibleRides(db, parentId).where('rides.id', '=', rideId)
+);
+
 /** Somebody else's ride is refused exactly as one that does not exist. */
 export const findVisibleRide = async (db, parentId, rideId) =>
-  required(
-    await visibleRides(db, parentId).where('rides.id', '=', rideId).executeTakeFirst(),
-    'ride'
-  );
+  required((await loadVisibleRide(db, parentId, rideId))[0], 'ride');
 
 /** Who may follow these rides' buses: one row for each ride and guardian. */
-export const listFollowers = (db, rideIds) =>
+export const listFollowers = prepared((db, rideIds) =>
   db
     .selectFrom('rides')
     .innerJoin('guardianships', 'guardianships.childId', 'rides.childId')
     .select(['rides.id as rideId', 'rides.tripId', 'rides.state', 'guardianships.parentId'])
-    .where('rides.id', 'in', rideIds)
-    .execute();
+    .where('rides.id', 'in', [rideIds])
+);
 
-/** Those who may be told about each child, with what they chose to hear: child id → guardians. */
-export const guardiansByChild = async (db, childIds) => {
-  const rows = await db
+const loadGuardians = prepared((db, childIds) =>
+  db
     .selectFrom('guardianships')
     .innerJoin('parents', 'parents.id', 'guardianships.parentId')
     .leftJoin('alertPreferences as muted', (join) =>
       join.onRef('muted.parentId', '=', 'parents.id').on('muted.enabled', '=', 0)
     )
     .select(['childId', 'parents.id', 'language', 'approachMinutes', 'textAlerts', 'muted.type'])
-    .where('childId', 'in', childIds)
-    .execute();
+    .where('childId', 'in', [childIds])
+);
+
+/** Those who may be told about each child, with what they chose to hear: child id → guardians. */
+export const guardiansByChild = async (db, childIds) => {
+  const rows = await loadGuardians(db, childIds);
   const guardians = [...groupBy(rows, ({ childId, id }) => childId + id).values()].map((same) => ({
     ...same[0],
     mutedTypes: same.map(({ type }) => type),

@@ -4,6 +4,7 @@ import { hashToken, newToken } from './tokens.js';
 import { DAY, MINUTE } from '../../rules/durations.js';
 import { SESSION_IDLE_DAYS } from '../../rules/limits.js';
 import { distinct } from '../collections.js';
+import { prepared } from '../db/prepared.js';
 import { lockRows } from '../db/rows.js';
 import { transact } from '../db/transact.js';
 import { requireNotice } from '../parents/notice.js';
@@ -57,15 +58,18 @@ export const refreshSession = (context, refreshToken) =>
     return issueTokens(tx, session, refreshToken);
   });
 
-/** The parent whose access token this is, with `sessionId` and their provider's settings. */
-export const authenticateParent = async ({ db, now }, accessToken) => {
-  const parent = await selectParents(db)
+const loadTokenHolder = prepared((db, hash, now) =>
+  selectParents(db)
     .innerJoin('sessions', 'sessions.parentId', 'parents.id')
     .innerJoin('accessTokens', 'accessTokens.sessionId', 'sessions.id')
     .select('sessions.id as sessionId')
-    .where('accessTokens.hash', '=', hashToken(accessToken))
-    .where('accessTokens.expiresAt', '>', now())
-    .executeTakeFirst();
+    .where('accessTokens.hash', '=', hash)
+    .where('accessTokens.expiresAt', '>', now)
+);
+
+/** The parent whose access token this is, with `sessionId` and their provider's settings. */
+export const authenticateParent = async ({ db, now }, accessToken) => {
+  const [parent] = await loadTokenHolder(db, hashToken(accessToken), now());
   if (!parent) throw unauthorized();
   return parent;
 };

@@ -70,7 +70,7 @@ export const createRides = async (db) => {
         ['providerId', 'date', 'vehicleNumber'],
         ['routeId', 'date'],
       ],
-      sparse: [['activeSince']],
+      sparse: [['providerId', 'activeSince']],
     }
   );
   await createTable(
@@ -117,7 +117,7 @@ export const createRides = async (db) => {
       scannedRideId: mayBelongTo('rides'),
       voids: optionalText,
     },
-    { primary: OWN_ID, sparse: [['scannedRideId'], ['voids']] }
+    { primary: OWN_ID, sparse: [['scannedRideId'], ['providerId', 'voids']] }
   );
   await createTable(
     db,
