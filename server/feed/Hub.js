@@ -32,7 +32,7 @@ export class Hub {
 
   add(connection) {
     const { parentId } = connection;
-    this.#byParent.set(parentId, [...this.#connectionsOf(parentId), connection]);
+    this.#byParent.set(parentId, this.#connectionsOf(parentId).concat(connection));
     this.#beat(connection);
     // Frames may have been committed since its number was read.
     this.wake([parentId]);

@@ -36,7 +36,7 @@ export class Subscriptions {
   add(connection, { rideId, tripId }, latestFix) {
     this.remove(connection, rideId);
     const subscription = { connection, rideId, tripId };
-    connection.subscriptions = [...connection.subscriptions, subscription];
+    connection.subscriptions = connection.subscriptions.concat(subscription);
     if (!this.#byTrip.has(tripId)) this.#byTrip.set(tripId, new Set());
     this.#byTrip.get(tripId).add(subscription);
     if (latestFix && !this.#unsent.has(tripId)) sendFix([subscription], latestFix);
