@@ -1,8 +1,8 @@
 import { PostgresDialect, PostgresQueryCompiler } from 'kysely';
+import { randomUUID } from 'node:crypto';
 import pg from 'pg';
 
 import { inListOf } from './listParameter.js';
-import { preparedNameOf } from './prepared.js';
 
 export const isPostgresUrl = (databaseUrl) => /^postgres(ql)?:\/\//.test(databaseUrl);
 
@@ -17,11 +17,22 @@ class Compiler extends PostgresQueryCompiler {
   }
 }
 
-// Planning a join of many tables takes ten times as long as running it.
+const statementNames = new Map();
+const COLUMNS_CHANGED = '0A000';
+
+/**
+ * Names its statements, so that PostgreSQL may keep their plans: planning a join takes longer than
+ * running it. They are few, but for inserts, whose text varies with the number of rows.
+ */
 class Client extends pg.Client {
-  query(text, ...rest) {
-    const name = preparedNameOf(text);
-    return super.query(name ? { name, text } : text, ...rest);
+  query(text, values) {
+    if (!/^(select|update|delete) /.test(text)) return super.query(text, values);
+    if (!statementNames.has(text)) statementNames.set(text, randomUUID());
+    return super.query({ name: statementNames.get(text), text, values }).catch((error) => {
+      // A newer node has migrated a table, and this name would fail from now on.
+      if (error.code === COLUMNS_CHANGED) statementNames.delete(text);
+      throw error;
+    });
   }
 }
 

@@ -1,8 +1,3 @@
-const names = new Map();
-
-/** A name for SQL that `prepared` has built, under which a database can keep its plan. */
-export const preparedNameOf = (sql) => names.get(sql);
-
 /**
  * For the few queries that run for every phone or scan: building one takes longer than running it,
  * so it is built once. `build(db, ...slots)` gets a stand-in for each argument, to use wherever a
@@ -16,11 +11,7 @@ export const prepared = (build) => {
 
   return async (db, ...values) => {
     const dialect = db.getExecutor().adapter.constructor;
-    if (!byDialect.has(dialect)) {
-      const compiled = build(db, ...slots).compile();
-      byDialect.set(dialect, compiled);
-      if (!names.has(compiled.sql)) names.set(compiled.sql, `query ${names.size}`);
-    }
+    if (!byDialect.has(dialect)) byDialect.set(dialect, build(db, ...slots).compile());
     const { sql, query, queryId, parameters } = byDialect.get(dialect);
     const fill = (parameter) => {
       const index = slots.indexOf(Array.isArray(parameter) ? parameter[0] : parameter);
