@@ -26,8 +26,16 @@ export const concernsOwnChild = (table) => (eb) =>
 export const visibleChildren = (db, parentId) =>
   db.selectFrom('children').where('children.id', 'in', linkedChildIds(db, parentId));
 
+// Narrowed before the joins: after so many, PostgreSQL would first join every ride that there is.
 export const visibleRides = (db, parentId) =>
-  selectRides(db).where('rides.childId', 'in', linkedChildIds(db, parentId));
+  selectRides(
+    db,
+    db
+      .selectFrom('rides')
+      .selectAll()
+      .where('childId', 'in', linkedChildIds(db, parentId))
+      .as('rides')
+  );
 
 export const visibleAlerts = (db, parentId) =>
   db.selectFrom('alerts').where('alerts.parentId', '=', parentId).where(concernsOwnChild('alerts'));

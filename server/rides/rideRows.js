@@ -1,9 +1,9 @@
 import { prepared } from '../db/prepared.js';
 
 /** Rides with all that their views, their alerts' words and the provider's inbox need. */
-export const selectRides = (db) =>
+export const selectRides = (db, rides = 'rides') =>
   db
-    .selectFrom('rides')
+    .selectFrom(rides)
     .innerJoin('trips', 'trips.id', 'rides.tripId')
     .innerJoin('providers', 'providers.id', 'trips.providerId')
     .innerJoin('routes', 'routes.id', 'trips.routeId')
