@@ -14,12 +14,15 @@ const linkedChildIds = (db, parentId) =>
 export const concernsOwnChild = (table) => (eb) =>
   eb.or([
     eb(`${table}.childId`, 'is', null),
-    eb.exists(
+    // Not `exists`, for which PostgreSQL may read every guardianship on every call.
+    eb(
       eb
         .selectFrom('guardianships')
         .select('guardianships.childId')
         .whereRef('guardianships.parentId', '=', `${table}.parentId`)
-        .whereRef('guardianships.childId', '=', `${table}.childId`)
+        .whereRef('guardianships.childId', '=', `${table}.childId`),
+      'is not',
+      null
     ),
   ]);
 
