@@ -58,6 +58,8 @@ const PRAGMAS = [
   'journal_mode = WAL',
   'synchronous = FULL',
   'secure_delete = FAST',
+  // A checkpoint holds up the commit that sets it off: small ones, in place of a long one.
+  'wal_autocheckpoint = 250',
   // Every `in` list and sort makes a temporary table.
   'temp_store = MEMORY',
 ];

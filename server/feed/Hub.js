@@ -8,7 +8,8 @@ import { HEARTBEAT_MS } from '../../rules/limits.js';
 import { isOver } from '../../rules/rideStatus.js';
 import { chunk, distinct, groupBy } from '../collections.js';
 
-const PARENTS_PER_READ = 100;
+// More than one transaction of events can wake, so that no queue builds up on a snow day.
+const PARENTS_PER_READ = 250;
 const FRAMES_PER_READ = 2000;
 const PARENTS_PER_AUDIT = 100;
 
