@@ -172,6 +172,18 @@ test('another month loads when it is opened, and says so when it cannot', async 
   await expect(calendar.skip).toBeEnabled();
 });
 
+test("a child's next ride on Home opens the Calendar on that child and day", async ({
+  phone,
+  world,
+}) => {
+  await world.addTrip({ riders: ['leo'] });
+  await world.addTrip({ id: 'april', date: '2027-04-02', riders: ['maya'] });
+  await phone.signIn(world.phones.ana);
+  await phone.text(/Apr 2/).click();
+  await expect(phone.button('Maya')).toHaveAttribute('aria-pressed', 'true');
+  await expect(phone.page.getByRole('heading', { name: 'Friday, April 2' })).toBeVisible();
+});
+
 test('days are 44-point targets on the narrowest phone', async ({ phone, world }) => {
   const calendar = await openCalendar(phone, world.phones.ana);
   await phone.page.setViewportSize({ width: 320, height: 640 });

@@ -1,4 +1,5 @@
 import { useAtomValue } from 'jotai';
+import PropTypes from 'prop-types';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -16,11 +17,11 @@ import Screen from '../shared/Screen.js';
 import WhenLoaded from '../shared/WhenLoaded.js';
 
 /** One child's month of rides, to confirm or skip. */
-const CalendarScreen = () => {
+const CalendarScreen = ({ route: { params } }) => {
   const { t } = useTranslation();
   const children = useAtomValue(childrenAtom);
   const failures = useAtomValue(failedDecisionsAtom);
-  const [childId, setChildId] = useState(null);
+  const [childId, setChildId] = useState(params?.childId);
   const [skippingId, setSkippingId] = useState(null);
   const child = children.find(({ id }) => id === childId) ?? children[0];
 
@@ -42,7 +43,7 @@ const CalendarScreen = () => {
             <FailedDecision key={failure.id} failure={failure} />
           ))}
           {child ? (
-            <ChildCalendar child={child} onSkip={setSkippingId} />
+            <ChildCalendar child={child} initialDate={params?.date} onSkip={setSkippingId} />
           ) : (
             <WhenLoaded>
               <EmptyState
@@ -57,6 +58,12 @@ const CalendarScreen = () => {
       {skippingId && <SkipSheet rideId={skippingId} onClosed={() => setSkippingId(null)} />}
     </View>
   );
+};
+
+CalendarScreen.propTypes = {
+  route: PropTypes.shape({
+    params: PropTypes.shape({ childId: PropTypes.string, date: PropTypes.string }),
+  }).isRequired,
 };
 
 export default CalendarScreen;

@@ -13,12 +13,12 @@ import LoadingState from '../../shared/LoadingState.js';
 import { useCalendarFormat } from '../useCalendarFormat.js';
 
 /** A month and, under it, the rides of the chosen day. */
-const ChildCalendar = ({ child, onSkip }) => {
+const ChildCalendar = ({ child, initialDate, onSkip }) => {
   const { t } = useTranslation();
   const { dayName } = useCalendarFormat();
   const today = useAtomValue(todayAtom);
-  const [month, setMonth] = useState(today.slice(0, 7));
-  const [chosen, setChosen] = useState(null);
+  const [month, setMonth] = useState((initialDate ?? today).slice(0, 7));
+  const [chosen, setChosen] = useState(initialDate);
   const status = useAtomValue(monthStatusAtom(month));
   const rides = useAtomValue(monthRidesAtom(month)).filter(({ childId }) => childId === child.id);
 
@@ -60,6 +60,7 @@ const ChildCalendar = ({ child, onSkip }) => {
 
 ChildCalendar.propTypes = {
   child: PropTypes.shape({ id: PropTypes.string, firstName: PropTypes.string }).isRequired,
+  initialDate: PropTypes.string,
   onSkip: PropTypes.func.isRequired,
 };
 
