@@ -5,7 +5,11 @@ import { test } from 'node:test';
 import { cameraFor, needsReframing } from '../../src/components/Map/geometry/framing.js';
 import { nearestTurn, turnTowards } from '../../src/components/Map/geometry/heading.js';
 import { project } from '../../src/components/Map/geometry/mercator.js';
-import { stretchesWithin, toPathData } from '../../src/components/Map/geometry/paths.js';
+import {
+  passesWithin,
+  stretchesWithin,
+  toPathData,
+} from '../../src/components/Map/geometry/paths.js';
 
 const HERE = { lat: 45, lng: 7 };
 const EAST = { lat: 45, lng: 7.001 };
@@ -58,4 +62,20 @@ test('a square gets only its own stretches of a line, crossing ones included', (
     [5, 9],
   ].map(([x, y]) => ({ x, y }));
   assert.equal(toPathData(stretchesWithin(line, 0, 10)), 'M-50 5l100 0M50 8l-45 0 0 1');
+});
+
+test('a name is on the route only near the line itself', () => {
+  const line = [
+    { x: 0, y: 0 },
+    { x: 100, y: 100 },
+  ];
+  const places = [
+    { x: 50, y: 53 },
+    { x: 50, y: 70 },
+    { x: 110, y: 110 },
+  ];
+  assert.deepEqual(
+    places.map((place) => passesWithin(line, place, 4)),
+    [true, false, false]
+  );
 });

@@ -51,7 +51,7 @@ const MapCanvas = ({ ride, position, frame }) => {
           aria-label={t('map.picture', { bus: ride.vehicleNumber, stop: ride.stop.name })}
           style={styles.map}>
           <View aria-hidden style={styles.middle}>
-            <TileLayer key={view.zoom} {...{ camera, view, frame, line, color }} />
+            <TileLayer key={view.zoom} {...{ camera, view, frame, line, stop, color }} />
             <StopMarker camera={camera} place={stop} />
             {position && <BusMarker camera={camera} position={position} />}
           </View>

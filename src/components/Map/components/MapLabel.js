@@ -4,10 +4,13 @@ import { G, Text } from 'react-native-svg';
 import { colors, mapColors, mapFont } from '../../../styles/theme.js';
 import { LABEL_FONT_SIZES } from '../geometry/labelSize.js';
 
-/** A name on the map, over a white halo. */
-const MapLabel = ({ label: { text, kind, x, y, angle } }) => {
+const BESIDE_ROUTE = 12;
+
+/** A name on the map, over a white halo. One that would hide the route stands beside it. */
+const MapLabel = ({ label: { text, kind, x, y, angle }, isOnRoute }) => {
   const fontSize = LABEL_FONT_SIZES[kind];
-  const font = { ...mapFont, fontSize, y: fontSize * 0.35, textAnchor: 'middle' };
+  const baseline = fontSize * 0.35 - (isOnRoute ? BESIDE_ROUTE : 0);
+  const font = { ...mapFont, fontSize, y: baseline, textAnchor: 'middle' };
   return (
     <G transform={`translate(${x} ${y}) rotate(${angle})`}>
       <Text {...font} fill="none" stroke={colors.surface} strokeWidth={3} strokeLinejoin="round">
@@ -20,6 +23,6 @@ const MapLabel = ({ label: { text, kind, x, y, angle } }) => {
   );
 };
 
-MapLabel.propTypes = { label: PropTypes.object.isRequired };
+MapLabel.propTypes = { label: PropTypes.object.isRequired, isOnRoute: PropTypes.bool };
 
 export default MapLabel;

@@ -13,7 +13,7 @@ const SPARE_POINTS = 128;
  * The squares around the view, drawn once at one zoom. Gestures only transform this layer; a pan
  * adds the squares that come near, and a new zoom takes a new layer.
  */
-const TileLayer = ({ camera, view, frame, line, color }) => {
+const TileLayer = ({ camera, view, frame, line, stop, color }) => {
   const [origin] = useState(view);
   const { x, y, zoom } = camera;
   const transform = useAnimatedStyle(() => ({
@@ -32,7 +32,7 @@ const TileLayer = ({ camera, view, frame, line, color }) => {
   return (
     <Animated.View testID="tile-layer" style={[styles.layer, transform]}>
       {squares.map((square) => (
-        <MapSquare key={squareKey(square)} {...square} {...{ origin, line, color }} />
+        <MapSquare key={squareKey(square)} {...square} {...{ origin, line, stop, color }} />
       ))}
     </Animated.View>
   );
@@ -43,6 +43,7 @@ TileLayer.propTypes = {
   view: PropTypes.object.isRequired,
   frame: PropTypes.object.isRequired,
   line: PropTypes.array.isRequired,
+  stop: PropTypes.object.isRequired,
   color: PropTypes.string.isRequired,
 };
 

@@ -28,3 +28,13 @@ export const toPathData = (lines, decimals = 0) => {
     .map((line) => `M${round(line[0].x)} ${round(line[0].y)}l${stepsOf(line).join(' ')}`)
     .join('');
 };
+
+const gapToSegment = ({ x, y }, from, to) => {
+  const [dx, dy] = [to.x - from.x, to.y - from.y];
+  const along = ((x - from.x) * dx + (y - from.y) * dy) / (dx ** 2 + dy ** 2 || 1);
+  const share = Math.min(1, Math.max(0, along));
+  return Math.hypot(from.x + share * dx - x, from.y + share * dy - y);
+};
+
+export const passesWithin = (line, point, reach) =>
+  line.some((to, index) => index > 0 && gapToSegment(point, line[index - 1], to) <= reach);
