@@ -11,7 +11,9 @@ export const withDatabase = async (work, { create = false } = {}) => {
   if (!create && !isPostgresUrl(url) && !existsSync(url)) {
     throw new CommandError(`There is no database at ${url}. Check DATABASE_URL.`);
   }
-  const db = await openDatabase(url);
+  const db = await openDatabase(url).catch((error) => {
+    throw new CommandError(`Cannot open DATABASE_URL: ${error.message || error.code}`);
+  });
   try {
     return await work(db);
   } finally {

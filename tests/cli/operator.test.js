@@ -108,6 +108,7 @@ test('a backup made while serving can be served, and overwrites nothing', async 
 
   assert.equal((await runCommand(['backup', 'copy.db'], { cwd })).code, 0);
   assertRefused(await runCommand(['backup', 'copy.db'], { cwd }), /already exists/);
+  assertRefused(await runCommand(['backup', 'absent/copy.db'], { cwd }), /no folder absent/);
 
   const restored = await serve(t, cwd, { DATABASE_URL: 'copy.db' });
   assert.equal((await restored.get('/provider/settings', apiKey)).status, 200);
