@@ -52,6 +52,7 @@ const WORDINGS = {
   schedule_changed: (say, facts, reader) => [
     say('schedule_changed.title'),
     aboutRide(say, facts, reader)(`schedule_changed.${facts.removed ? 'removed' : 'body'}`),
+    facts.reinstated && say('schedule_changed.reinstated'),
     ...describeChanges(say, facts, reader),
     facts.ridesChanged > 1 && say('schedule_changed.count', { total: facts.ridesChanged }),
   ],

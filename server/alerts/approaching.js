@@ -1,27 +1,27 @@
 import { MINUTE, SECOND } from '../../rules/durations.js';
 import { positionFreshness } from '../../rules/positionAge.js';
 import { foldRide } from '../../rules/rideStatus.js';
-import { estimateArrival } from '../eta/estimate.js';
 import { toIso } from '../instants.js';
+import { arrivalAt } from '../tracking/arrival.js';
 
 /** Whole minutes until the bus reaches a stop; Infinity unless a fresh fix says that it will. */
-export const minutesAway = (plan, track, stopId, now) => {
+export const minutesAway = (trip, track, stopId, now) => {
   if (!track || positionFreshness(track.fix.recordedAt, now) !== 'live') return Infinity;
-  const { seconds } = estimateArrival(plan, track.progress, stopId);
+  const { seconds } = arrivalAt(trip, track, stopId);
   return seconds === undefined ? Infinity : Math.max(1, Math.ceil((seconds * SECOND) / MINUTE));
 };
 
 // In the morning a child waits at the stop until scanned; in the afternoon they are on their way to it.
 const isAwaitedAtStop = (ride) => {
-  const { lastScan } = foldRide(ride.state, ride.events);
+  const { lastScan, statusEvent } = foldRide(ride.state, ride.events);
   if (ride.state !== 'active' || ride.wrongTripId) return false;
-  if (!lastScan) return ride.decision !== 'skipped';
+  if (!lastScan) return ride.decision !== 'skipped' && !statusEvent;
   return ride.direction === 'dropoff' && lastScan.type === 'boarded';
 };
 
 /** One event a ride, and one alert for each guardian, as the ETA falls to their own minutes. */
-export const alertApproach = (journal, ride, { plan, track }, now) => {
-  const minutes = minutesAway(plan, track, ride.stopId, now);
+export const alertApproach = (journal, ride, bus, now) => {
+  const minutes = minutesAway(bus, bus.track, ride.stopId, now);
   if (minutes === Infinity || !isAwaitedAtStop(ride)) return;
   const earlier = ride.events.find(({ type }) => type === 'approaching');
   const told = earlier ? journal.alertedOf(ride, earlier) : [];
@@ -30,8 +30,7 @@ export const alertApproach = (journal, ride, { plan, track }, now) => {
   );
   if (guardians.length === 0) return;
 
-  const { seconds } = estimateArrival(plan, track.progress, ride.stopId);
-  const facts = { minutes, arrivesAt: toIso(track.fix.recordedAt + seconds * SECOND) };
+  const facts = { minutes, arrivesAt: toIso(arrivalAt(bus, bus.track, ride.stopId).arrivesAt) };
   const event = earlier ?? journal.addEvent(ride, { type: 'approaching', facts });
   journal.alert(ride, event, { guardians, facts: { ...event.facts, ...facts } });
 };

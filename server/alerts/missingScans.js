@@ -15,29 +15,29 @@ export const endedAt = ({ at, receivedAt, facts }) =>
     receivedAt + LAST_SCAN_MS.afterReceipt
   );
 
-// An event for one child can end their ride before the trip; a wrong bus goes by its trip alone.
+// An event for one child can end their ride before its trip; a wrong bus goes by its trip alone.
 const endOf = (ride, bus) => {
-  if (ride.wrongTripId)
-    return { isCancelled: bus.state === 'cancelled', at: bus.endedAt ?? Infinity };
-  const completions = ride.events.filter(({ type }) => type === 'route_completed');
-  return { isCancelled: ride.state === 'cancelled', at: Math.min(...completions.map(endedAt)) };
+  const own = ride.wrongTripId ? [] : ride.events;
+  const completions = own.filter(({ type, voided }) => type === 'route_completed' && !voided);
+  return Math.min(bus.endedAt ?? Infinity, ...completions.map(endedAt));
 };
 
-const boardingCauses = (ride, bus, end) => {
-  if (ride.decision === 'skipped' || end.isCancelled || !bus.expectsScan.boarded) return {};
+const boardingCauses = (ride, bus, endsAt) => {
+  if (ride.decision === 'skipped' || ride.state === 'cancelled' || !bus.expectsScan.boarded)
+    return {};
   const isLeftBehind = ride.direction === 'dropoff' && bus.isDroppingOff;
-  return { passed: bus.isWellPast(ride.stopId) || isLeftBehind ? 0 : Infinity, completed: end.at };
+  return { passed: bus.isWellPast(ride.stopId) || isLeftBehind ? 0 : Infinity, completed: endsAt };
 };
 
-const dropOffCauses = (ride, bus, end) => {
+const dropOffCauses = (ride, bus, endsAt) => {
   if (!bus.expectsScan.dropped_off) return {};
   const knownDelayMs = ride.wrongTripId ? 0 : (ride.delayMinutes ?? 0) * MINUTE;
   return {
     passed: ride.direction === 'dropoff' && bus.isWellPast(ride.stopId) ? 0 : Infinity,
-    cancelled: end.isCancelled ? 0 : Infinity,
-    completed: end.at,
+    cancelled: bus.state === 'cancelled' ? 0 : Infinity,
+    completed: endsAt,
     silent:
-      end.at === Infinity
+      endsAt === Infinity
         ? Math.max(bus.lastStopAt + knownDelayMs + OVERDUE_MS, bus.heardAt + SILENCE_MS)
         : Infinity,
   };

@@ -3,12 +3,14 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { alertApproach } from './approaching.js';
 import { loadBuses } from './loadBuses.js';
 import { nextAlarm } from './missingScans.js';
+import { SECOND } from '../../rules/durations.js';
 import { distinct } from '../collections.js';
 import { lockRows } from '../db/rows.js';
 import { transact } from '../db/transact.js';
 import { RideJournal } from '../events/RideJournal.js';
 
 const RIDES_PER_TRANSACTION = 100;
+const RETRY_MS = 3 * SECOND;
 
 const judge = (journal, ride, bus, now) => {
   alertApproach(journal, ride, bus, now);
@@ -35,6 +37,25 @@ const checkRides = async (tx, candidates) => {
   await journal.save();
 };
 
+// One ride that cannot be judged must not hold up every other child's alarm.
+const checkOrPutOff = async (context, candidates) => {
+  try {
+    await transact(context, (tx) => checkRides(tx, candidates));
+  } catch (error) {
+    if (candidates.length > 1) {
+      for (const candidate of candidates) await checkOrPutOff(context, [candidate]);
+      return;
+    }
+    const [{ id }] = candidates;
+    context.log.error({ err: error, rideId: id }, 'a ride could not be judged');
+    await context.db
+      .updateTable('rides')
+      .set({ checkAt: context.now() + RETRY_MS })
+      .where('id', '=', id)
+      .execute();
+  }
+};
+
 /**
  * Raises the alerts that the server works out. A ride's `checkAt` says when to look at it next, and
  * is in the database, so nothing that falls due is lost with a process.
@@ -45,7 +66,7 @@ export const watchRides = async (context) => {
       .orderBy('checkAt')
       .limit(RIDES_PER_TRANSACTION)
       .execute();
-    if (candidates.length > 0) await transact(context, (tx) => checkRides(tx, candidates));
+    if (candidates.length > 0) await checkOrPutOff(context, candidates);
     if (candidates.length < RIDES_PER_TRANSACTION) return;
     await nextTurn();
   }

@@ -7,6 +7,7 @@ import { scheduledInstant } from '../instants.js';
 import { loadRides } from '../rides/rideRows.js';
 
 const PAGE = 500;
+const LONGEST_WAIT_MS = 60 * SECOND;
 // How often a held request looks anyway, in case its wake-up was lost.
 const RECHECK_MS = 2 * SECOND;
 
@@ -24,7 +25,7 @@ const readItems = async (context, provider, query) => {
 
 export const readInbox = async (context, provider, { after, wait }) => {
   const { db, inboxWaiters } = context;
-  const deadline = performance.now() + wait * SECOND;
+  const deadline = performance.now() + Math.min(wait * SECOND, LONGEST_WAIT_MS);
   for (;;) {
     // Listening starts before the read, so an item that lands between the two still wakes it.
     const woken = inboxWaiters.wait(

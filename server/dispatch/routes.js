@@ -8,7 +8,6 @@ import {
   boolean,
   count,
   id,
-  integer,
   list,
   object,
   oneOf,
@@ -71,7 +70,7 @@ export const dispatchRoutes = [
     access: 'provider',
     summary:
       'Messages, decisions and exceptions after a cursor; with wait, held until there are some',
-    query: object({}, { after: { ...count, default: 0 }, wait: { ...integer(0, 60), default: 0 } }),
+    query: object({}, { after: { ...count, default: 0 }, wait: { ...count, default: 0 } }),
     reply: object({ items: list(item), seq: count }),
     handle: (context, { caller, query }) => readInbox(context, caller, query),
   },

@@ -140,7 +140,7 @@ export class RideJournal {
       type,
       ...rideForProvider(ride),
       at: toIso(at),
-      place: facts.place ?? ride.stopName,
+      place: facts.place ?? (facts.wrongStop ? null : ride.stopName),
       scannedVehicleNumber: facts.bus,
     };
     this.#exceptions.push({
@@ -156,7 +156,7 @@ export class RideJournal {
     const events = [...this.#changedEvents].sort((a, b) => a.at - b.at);
     const eventsOf = groupBy(events, ({ rideId }) => rideId);
     const changedRides = this.rides.filter(({ id }) => eventsOf.has(id));
-    changedRides.forEach(refold);
+    this.rides.forEach(refold);
 
     const eventRows = events.map((event) => ({ ...event, facts: JSON.stringify(event.facts) }));
     await upsertRows(db, 'rideEvents', eventRows, { update: ['voided', 'facts'] });
@@ -166,14 +166,12 @@ export class RideJournal {
     // Rides go before their alerts, so that the card is already right when the phone sounds.
     const frames = changedRides.flatMap((ride) =>
       ride.guardians.flatMap(({ id: parentId }) => [
-        ...eventsOf
-          .get(ride.id)
-          .map((event) => ({
-            parentId,
-            kind: 'event',
-            childId: ride.childId,
-            data: eventView(event),
-          })),
+        ...eventsOf.get(ride.id).map((event) => ({
+          parentId,
+          kind: 'event',
+          childId: ride.childId,
+          data: eventView(event),
+        })),
         rideFrame(ride, parentId),
       ])
     );

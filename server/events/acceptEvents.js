@@ -59,8 +59,10 @@ const intoParts = (entries) => {
       parts.push([]);
       room = RIDES_PER_TRANSACTION;
     }
+    const previous = parts.at(-1).at(-1);
+    const isLoaded = previous?.trip === entry.trip && !previous.ride;
     parts.at(-1).push(entry);
-    room -= entry.ride ? 1 : USUAL_RIDERS;
+    room -= entry.ride || isLoaded ? 1 : USUAL_RIDERS;
   }
   return parts;
 };

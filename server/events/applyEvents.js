@@ -81,6 +81,9 @@ export const applyEvents = async (tx, provider, entries) => {
   await updateTrips(tx, provider, { trips, entries: fresh, checkAt });
   return entries.map(
     (entry, index) =>
-      refusals[index] ?? { status: fresh.includes(entry) ? 'accepted' : 'duplicate' }
+      refusals[index] ?? {
+        status: fresh.includes(entry) ? 'accepted' : 'duplicate',
+        message: entry.remark,
+      }
   );
 };

@@ -9,7 +9,7 @@ const LATE_AFTER_MS = 5 * MINUTE;
 const ALERTING_DELAY_MINUTES = 5;
 
 const toEvent = ({ posted, type, at, receivedAt }) => {
-  const delayMinutes = type === 'delayed' ? posted.delayMinutes : null;
+  const delayMinutes = type === 'delayed' ? Math.max(0, posted.delayMinutes) : null;
   return {
     sourceId: posted.id,
     type,
@@ -32,7 +32,7 @@ export const BY_TRACKER = Symbol('by tracker');
 
 const isNews = (ride, event) => {
   if (event.type === 'delayed' && event.delayMinutes < ALERTING_DELAY_MINUTES) return false;
-  const others = ride.events.filter((other) => other !== event);
+  const others = ride.events.filter((other) => other !== event && !other.voided);
   if (changesState(event) && others.some(({ type }) => type === event.type)) return false;
   // The bus runs on for the others: "has started" would send this child to the stop.
   const isCalledOff = others.some(({ type, at }) => type === 'cancelled' && at < event.at);

@@ -37,7 +37,15 @@ const loadChildRides = async (db, provider, childIds, dates) => {
       join.onRef('rides.childId', '=', 'children.id').on('rides.date', 'in', dates)
     )
     .leftJoin('trips', 'trips.id', 'rides.tripId')
-    .select(['children.externalId', 'rides.id', 'tripId', 'rides.date', 'rides.state', 'direction'])
+    .select([
+      'children.externalId',
+      'rides.id',
+      'tripId',
+      'rides.date',
+      'rides.state',
+      'direction',
+      'routeId',
+    ])
     .where('children.providerId', '=', provider.id)
     .where('children.externalId', 'in', childIds)
     .orderBy('scheduledTime')
@@ -74,9 +82,12 @@ const locate = (entry, { childRides, stops }) => {
   entry.ride = findRide(entry, childRides.get(childId));
   if (!entry.ride) return rejected('not_on_trip');
   if (!stopId || !isScan(entry)) return undefined;
-  entry.routeStops = stops.get(entry.trip.routeId) ?? [];
-  entry.stop = entry.routeStops.find(({ externalId }) => externalId === stopId);
-  return entry.stop ? undefined : rejected('invalid', "stopId is not a stop on the trip's route.");
+  // A scanner may know the child's own stop and not its bus's. A scan is kept even with neither.
+  const named = (routeId) => stops.get(routeId)?.find(({ externalId }) => externalId === stopId);
+  entry.stop = named(entry.trip.routeId) ?? named(entry.ride.routeId);
+  entry.routeStops = stops.get(entry.stop?.routeId);
+  if (!entry.stop) entry.remark = "stopId is not a stop on the trip's route, so no place is named.";
+  return undefined;
 };
 
 /** Gives each entry its `trip`, and its `ride` and `stop` where it names them, or else a `result`. */
@@ -98,10 +109,9 @@ export const resolveEvents = async (db, provider, entries) => {
     distinct(posted, 'childId'),
     distinct(tripsOf(placed), 'date')
   );
-  const stops = await loadStops(
-    db,
-    distinct(tripsOf(placed.filter((entry) => entry.posted.stopId)), 'routeId')
-  );
+  const atStops = placed.filter((entry) => entry.posted.stopId);
+  const ownRides = atStops.flatMap((entry) => childRides.get(entry.posted.childId) ?? []);
+  const stops = await loadStops(db, distinct([...tripsOf(atStops), ...ownRides], 'routeId'));
   for (const entry of placed) entry.result = locate(entry, { childRides, stops });
 
   // A retry is a duplicate even if its trip or child has gone since.

@@ -23,7 +23,7 @@ const event = object(
     date: orNull(date),
     childId: orNull(id),
     stopId: orNull(id),
-    delayMinutes: orNull(integer(0, 24 * 60)),
+    delayMinutes: orNull(integer(-24 * 60, 24 * 60)),
     message: orNull(text(1000)),
     voids: orNull(id),
   }

@@ -1,45 +1,40 @@
-import CheapRuler from 'cheap-ruler';
+import { isSamePlace } from '../places.js';
 
-const SAME_PLACE_METRES = 50;
+// "Lincoln Elementary" is the stop for "Lincoln Elementary School"; "Lincoln Ave" is not.
+const simplify = (name) =>
+  name.toLowerCase().replace(/\b(the|school|escuela|colegio)\b|[^\p{L}\p{N}]/gu, '');
 
-const simplify = (name) => name.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
-
-const isNamedAs = (stop, schoolName) => {
-  const [stopName, school] = [simplify(stop.name), simplify(schoolName)];
-  return Boolean(stopName && school) && (stopName.includes(school) || school.startsWith(stopName));
-};
+const isNamedAfter = (stop, schoolName) =>
+  simplify(schoolName) !== '' && simplify(stop.name).includes(simplify(schoolName));
 
 // Another route has its own stop for the same corner.
 const isOwnStop = (ride, stop) =>
   stop.id === ride.stopId ||
-  (stop.routeId !== ride.routeId &&
-    new CheapRuler(stop.lat, 'meters').distance(
-      [stop.lng, stop.lat],
-      [ride.stopLng, ride.stopLat]
-    ) <= SAME_PLACE_METRES);
+  (stop.routeId !== ride.routeId && isSamePlace(stop, { lat: ride.stopLat, lng: ride.stopLng }));
 
-/** The stop named after the child's school or, where none is, the route's school end. */
+/** A stop named after the child's school or, unless another plainly is it, the route's school end. */
 const isSchool = (ride, stop, routeStops) => {
+  if (isOwnStop(ride, stop)) return false;
   const inUse = routeStops.filter(({ retired }) => !retired);
-  const named = inUse.filter((candidate) => isNamedAs(candidate, ride.schoolName));
   const schoolEnd = inUse.at(ride.direction === 'pickup' ? -1 : 0);
-  return !isOwnStop(ride, stop) && (named.length > 0 ? named.includes(stop) : stop === schoolEnd);
+  const isElsewhere = inUse.some(({ name }) => simplify(name) === simplify(ride.schoolName));
+  return isNamedAfter(stop, ride.schoolName) || (stop === schoolEnd && !isElsewhere);
 };
 
-const placeFacts = (ride, { type, stop, routeStops }) => {
+const placeFacts = (ride, { type, posted, stop, routeStops }) => {
   const shouldBeAtSchool = (ride.direction === 'pickup') === (type === 'dropped_off');
-  if (!stop)
+  const wrongStop = type === 'dropped_off' || undefined;
+  if (!posted.stopId) {
     return {
       place: shouldBeAtSchool ? ride.schoolName : ride.stopName,
       atSchool: shouldBeAtSchool,
     };
+  }
+  // A stop that the roster does not know may be a school, but is not the child's own.
+  if (!stop) return shouldBeAtSchool ? {} : { wrongStop };
   const atSchool = isSchool(ride, stop, routeStops);
   const isExpected = shouldBeAtSchool ? atSchool : isOwnStop(ride, stop);
-  return {
-    place: stop.name,
-    atSchool,
-    ...(type === 'dropped_off' && !isExpected && { wrongStop: true }),
-  };
+  return { place: stop.name, atSchool, ...(!isExpected && { wrongStop }) };
 };
 
 /** Where and on which bus a scan happened, and what about it was not as planned. */

@@ -29,26 +29,20 @@ const afterEvent = (trip, entry) => {
   };
 };
 
-/** Notes that routes report these kinds of scan. Gives the trips for which that may be news. */
-const stampRoutes = async ({ db, now }, scans) => {
+/** Notes when routes last reported each kind of scan. Gives the trips for which that may be news. */
+const stampRoutes = async ({ db }, scans) => {
   const tripIds = [];
-  for (const [type, same] of groupBy(scans, (scan) => scan.type)) {
+  for (const same of groupBy(scans, ({ type, trip }) => type + trip.routeId).values()) {
+    const [{ type, trip }] = same;
     const column = SCAN_STAMPS[type];
-    const stamped = await db
+    const at = Math.max(...distinct(same, 'at'));
+    const { numUpdatedRows } = await db
       .updateTable('routes')
-      .set({ [column]: now() })
-      .where(
-        'id',
-        'in',
-        same.map(({ trip }) => trip.routeId)
-      )
-      .where((eb) => eb(eb.fn.coalesce(column, eb.lit(0)), '<', now() - HOUR))
-      .returning('id')
-      .execute();
-    const routeIds = distinct(stamped, 'id');
-    tripIds.push(
-      ...same.filter(({ trip }) => routeIds.includes(trip.routeId)).map(({ trip }) => trip.id)
-    );
+      .set({ [column]: at })
+      .where('id', '=', trip.routeId)
+      .where((eb) => eb(eb.fn.coalesce(column, eb.lit(0)), '<', at - HOUR))
+      .executeTakeFirst();
+    if (numUpdatedRows > 0) tripIds.push(...same.map((scan) => scan.trip.id));
   }
   return tripIds;
 };

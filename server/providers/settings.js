@@ -20,19 +20,15 @@ export const settingsOf = (provider) => ({
   officeHours: JSON.parse(provider.officeHours),
 });
 
-const checkSettings = ({ callingEnabled, dispatchPhone, officeHours }) => {
-  if (callingEnabled && !dispatchPhone) throw invalid('callingEnabled needs a dispatchPhone.');
-  const backwards = officeHours?.findIndex(({ from, to }) => from >= to) ?? -1;
-  if (backwards >= 0) throw invalid(`officeHours.${backwards}.from must be before its to.`);
-};
-
 export const changeSettings = (context, { id }, changes) =>
   transact(context, async (tx) => {
     const before = settingsOf(
       await lockRows(tx.db, 'providers', [id]).selectAll().executeTakeFirst()
     );
     const settings = { ...before, ...changes };
-    checkSettings(settings);
+    if (settings.callingEnabled && !settings.dispatchPhone) {
+      throw invalid('callingEnabled needs a dispatchPhone.');
+    }
     if (isDeepStrictEqual(settings, before)) return settings;
 
     const officeHours = JSON.stringify(settings.officeHours);

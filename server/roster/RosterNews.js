@@ -56,6 +56,7 @@ export class RosterNews {
 
   async tell({ changeId, changeDone, rideChanges = {} } = {}) {
     const { db } = this.#tx;
+    await lockRows(db, 'trips', distinct(this.#rideChanges, 'tripId')).select('id').execute();
     const guardians = await guardiansByChild(db, [...this.#childIds]);
     this.refreshParents(distinct([...guardians.values()].flat(), 'id'));
     await askToRefresh(this.#tx, [...this.#parentIds]);
@@ -106,7 +107,7 @@ export class RosterNews {
 
   async #tellOfChanges(changes) {
     if (changes.length === 0) return;
-    await lockRows(this.#tx.db, 'trips', distinct(changes, 'tripId')).select('id').execute();
+
     const journal = await RideJournal.open(this.#tx, distinct(changes, 'id'));
     const changeOf = indexBy(changes, 'id');
     for (const ride of journal.rides) {

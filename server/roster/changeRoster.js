@@ -5,12 +5,14 @@ import { saveChildren } from './saveChildren.js';
 import { saveParents } from './saveParents.js';
 import { saveRoutes } from './saveRoutes.js';
 import { saveStaff } from './saveStaff.js';
-import { saveTrips } from './saveTrips.js';
+import { lockTrips, saveTrips } from './saveTrips.js';
 import { ROSTER_LISTS } from './schemas.js';
 import { resetSignIn } from '../auth/codes.js';
 import { endSessions } from '../auth/sessions.js';
 import { lockRows } from '../db/rows.js';
 import { transact } from '../db/transact.js';
+import { keepInboxItems } from '../dispatch/addInboxItems.js';
+import { required } from '../refusals.js';
 
 /** All or nothing, and one at a time for a provider. Parents are told at the end. */
 const changeRoster = (context, provider, change, telling) =>
@@ -23,11 +25,14 @@ const changeRoster = (context, provider, change, telling) =>
 
 export const saveRoster = async (context, provider, roster) => {
   const saveAll = async (tx, news) => {
+    // Before any parent is locked, as a scan takes them in that order.
+    const locked = await lockTrips(tx.db, provider, roster);
     if (roster.parents) await saveParents(tx, provider, roster, news);
     if (roster.children) await saveChildren(tx, provider, roster, news);
     if (roster.staff) await saveStaff(tx, provider, roster, news);
     if (roster.routes) await saveRoutes(tx, provider, roster, news);
-    if (roster.trips || roster.removeTrips) await saveTrips(tx, provider, roster, news);
+    if (roster.trips || roster.removeTrips)
+      await saveTrips(tx, provider, { ...roster, locked }, news);
   };
   await changeRoster(context, provider, saveAll, roster);
   return Object.fromEntries(ROSTER_LISTS.map((list) => [list, roster[list]?.length ?? 0]));
@@ -35,33 +40,26 @@ export const saveRoster = async (context, provider, roster) => {
 
 export const removeTrip = (context, provider, id) =>
   changeRoster(context, provider, async (tx, news) => {
-    await lockOwn(tx, 'trips', provider, id);
-    await saveTrips(tx, provider, { removeTrips: [id] }, news);
+    const removeTrips = [id];
+    const locked = await lockTrips(tx.db, provider, { removeTrips });
+    required(locked[0], 'trip');
+    await saveTrips(tx, provider, { removeTrips, locked }, news);
   });
 
 /** Removes a parent or a child; the tables' foreign keys take all that was stored about them. */
 export const removePerson = (context, provider, table, externalId) =>
   changeRoster(context, provider, async (tx, news) => {
     const { id } = await lockOwn(tx, table, provider, externalId);
-    const isParent = table === 'parents';
+    const column = table === 'parents' ? 'parentId' : 'childId';
     const links = await tx.db
       .selectFrom('guardianships')
       .selectAll()
-      .where(isParent ? 'parentId' : 'childId', '=', id)
+      .where(column, '=', id)
       .execute();
     await endGuardianships(tx, provider, links, news);
-    if (isParent) {
-      // The provider must still learn that their skips no longer stand, but not from whom.
-      await tx.db
-        .updateTable('inboxItems')
-        .set({ parentId: null })
-        .where('parentId', '=', id)
-        .where('kind', '=', 'decision')
-        .where('data', 'like', '%"decision":null%')
-        .execute();
-      tx.signal('accessChanged', [id]);
-    }
+    await keepInboxItems(tx.db, column, id);
     await tx.db.deleteFrom(table).where('id', '=', id).execute();
+    if (table === 'parents') tx.signal('accessChanged', [id]);
   });
 
 const forParent = (act) => (context, provider, externalId) =>

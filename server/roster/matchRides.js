@@ -1,9 +1,8 @@
-import { isOver } from '../../rules/rideStatus.js';
 import { groupBy } from '../collections.js';
 
-// Once it is under way, a ride moves only to the bus that the child was scanned on.
-const canMove = (ride, tripId) =>
-  ride.statusEvent ? ride.wrongTripId === tripId && !isOver(ride) : ride.state === 'scheduled';
+// A child who has got off made the journey on that bus, whatever the roster now says.
+const canMove = ({ statusEvent, wrongTripId }, tripId) =>
+  JSON.parse(statusEvent)?.type !== 'dropped_off' || wrongTripId === tripId;
 
 /**
  * Pairs the rides that trips should have with those they had. A child who moves to another bus for
@@ -28,6 +27,6 @@ export const matchRides = (stored, wanted) => {
     const index = candidates.findIndex((ride) => canMove(ride, pair.after.tripId));
     if (index >= 0) [pair.before] = candidates.splice(index, 1);
   }
-  // A child who has been scanned is on that bus, whatever the roster now says.
+  // What was recorded of a child is not erased by leaving them out.
   return { pairs, removed: [...leaving.values()].flat().filter(({ statusEvent }) => !statusEvent) };
 };

@@ -36,13 +36,12 @@ export const differs = (stored, columns) =>
  * Pairs each posted item with its `stored` row, if any, and the `row` that it should become.
  * `isChanged` is false for one that is already so.
  */
-export const compareWithStored = async (db, provider, table, items, columnsOf) => {
+export const pairWithStored = (provider, table, items, rows, columnsOf) => {
   requireUnique(items, 'id', table);
-  const rows = await selectOwn(db, table, provider.id, distinct(items, 'id')).selectAll().execute();
   const byId = indexBy(rows, 'externalId');
-  return items.map((item, index) => {
+  return items.map((item) => {
     const stored = byId.get(item.id);
-    const columns = columnsOf(item, stored, index);
+    const columns = columnsOf(item, stored);
     const row = {
       id: stored?.id ?? newId(),
       providerId: provider.id,
@@ -51,6 +50,11 @@ export const compareWithStored = async (db, provider, table, items, columnsOf) =
     };
     return { item, stored, row, columns, isChanged: !stored || differs(stored, columns) };
   });
+};
+
+export const compareWithStored = async (db, provider, table, items, columnsOf) => {
+  const rows = await selectOwn(db, table, provider.id, distinct(items, 'id')).selectAll().execute();
+  return pairWithStored(provider, table, items, rows, columnsOf);
 };
 
 /** Writes the compared items that changed; `whenNew` gives the columns that only a new row sets. */

@@ -1,52 +1,32 @@
 import { v7 as newId } from 'uuid';
 
 import { matchRides } from './matchRides.js';
+import { noteRideChanges } from './noteRideChanges.js';
 import { differs } from './ownRows.js';
+import { changesState } from '../../rules/rideStatus.js';
 import { distinct, indexBy } from '../collections.js';
 import { upsertRows } from '../db/rows.js';
+import { RideJournal } from '../events/RideJournal.js';
 
 const PLANNED_COLUMNS = ['tripId', 'stopId', 'date', 'scheduledTime', 'state', 'checkAt'];
 
-/** What a parent would want to hear has changed, as `{field: [from, to]}`; stops and drivers by id. */
-const changesBetween = (before, after) => {
-  const fields = {
-    date: [before.date, after.trip.date],
-    time: [before.scheduledTime, after.scheduledTime],
-    stop: [before.stopId, after.stopId],
-    bus: [before.trip.vehicleNumber, after.trip.vehicleNumber],
-    driver: [before.trip.driverId, after.trip.driverId],
-  };
-  return Object.fromEntries(Object.entries(fields).filter(([, [from, to]]) => from !== to));
-};
-
-const noteChanges = async (db, edits, news) => {
-  const namesOf = async (field, table, column) => {
-    const ids = edits.flatMap(({ changes }) => changes[field] ?? []);
-    const rows = indexBy(
-      await db
-        .selectFrom(table)
-        .select(['id', column])
-        .where('id', 'in', [...new Set(ids)])
-        .execute(),
-      'id'
-    );
-    for (const { changes } of edits)
-      changes[field] &&= changes[field].map((id) => rows.get(id)[column]);
-  };
-  await namesOf('stop', 'stops', 'name');
-  await namesOf('driver', 'staff', 'firstName');
-  for (const { row, changes } of edits) {
-    // Another route has its own stop for the same corner.
-    if (changes.stop?.[0] === changes.stop?.[1]) delete changes.stop;
-    if (Object.keys(changes).length > 0) news.rideChanged(row, { changes });
+/** The old bus's start, delays, cancellation and end say nothing of a ride that has left it. */
+const withdrawOldBusEvents = async (tx, rideIds) => {
+  if (rideIds.length === 0) return;
+  const journal = await RideJournal.open(tx, rideIds);
+  for (const { events } of journal.rides) {
+    const aboutBus = events.filter((event) => changesState(event) || event.type === 'delayed');
+    for (const event of aboutBus) journal.changeEvent(event, { voided: 1 });
   }
+  await journal.save();
 };
 
 const toRow = ({ before, after }, now) => {
   const { trip, childId, stopId, scheduledTime } = after;
   const state = before?.tripId === trip.id ? before.state : trip.state;
   const isEdited = !before || differs(before, { tripId: trip.id, stopId, scheduledTime });
-  const checkAt = state === 'active' && isEdited ? now : (before?.checkAt ?? null);
+  const checkAt =
+    isEdited && (state === 'active' || before?.statusEvent) ? now : (before?.checkAt ?? null);
   return {
     id: before?.id ?? newId(),
     tripId: trip.id,
@@ -65,7 +45,8 @@ const toRow = ({ before, after }, now) => {
  * @param {object[]} storedTrips the trips concerned, as they were
  * @param {object[]} wanted each ride's `tripId`, `trip` as it now is, `childId`, `stopId` and `scheduledTime`
  */
-export const saveRides = async ({ db, now }, storedTrips, wanted, news) => {
+export const saveRides = async (tx, storedTrips, wanted, news) => {
+  const { db, now } = tx;
   const tripsBefore = indexBy(storedTrips, 'id');
   const stored = await db
     .selectFrom('rides')
@@ -85,9 +66,11 @@ export const saveRides = async ({ db, now }, storedTrips, wanted, news) => {
   const onChangedTrips = wanted.filter(({ trip }) => trip.isChanged);
   news.refreshGuardiansOf(distinct([...rows, ...removed, ...onChangedTrips], 'childId'));
   for (const ride of removed) news.rideChanged({ ...ride.trip, ...ride }, { removed: true });
-  const edits = results
-    .filter(({ before }) => before)
-    .map(({ before, after, row }) => ({ row, changes: changesBetween(before, after) }))
-    .filter(({ changes }) => Object.keys(changes).length > 0);
-  if (edits.length > 0) await noteChanges(db, edits, news);
+  const kept = results.filter(({ before }) => before);
+  const moved = kept.filter(({ before, row }) => before.tripId !== row.tripId && before.lastEvent);
+  await withdrawOldBusEvents(
+    tx,
+    moved.map(({ row }) => row.id)
+  );
+  await noteRideChanges(db, kept, news);
 };

@@ -1,15 +1,12 @@
-import CheapRuler from 'cheap-ruler';
 import { v7 as newId } from 'uuid';
 
+import { isSamePlace } from '../places.js';
 import { compareWithStored, differs, editedIds, requireUnique, saveChanged } from './ownRows.js';
 import { distinct, groupBy, indexBy } from '../collections.js';
 import { upsertRows } from '../db/rows.js';
 import { buildCourse } from '../eta/course.js';
 import { invalid } from '../refusals.js';
 import { erasePositions } from '../tracking/endTracking.js';
-
-// Less than this is a corrected pin; more, and a child would wait in the wrong place.
-const MOVED_STOP_METRES = 100;
 
 const checkRoute = ({ polyline, stops }, index) => {
   for (const key of ['id', 'sequence']) requireUnique(stops, key, `routes.${index}.stops`);
@@ -42,10 +39,7 @@ const changedStops = ({ item, row: route }, storedStops) => {
   return [...listed, ...dropped.map((stored) => ({ stored, row: { ...stored, retired: 1 } }))];
 };
 
-const hasMoved = ({ stored, row }) =>
-  stored &&
-  new CheapRuler(row.lat, 'meters').distance([stored.lng, stored.lat], [row.lng, row.lat]) >
-    MOVED_STOP_METRES;
+const hasMoved = ({ stored, row }) => stored && !isSamePlace(stored, row);
 
 const noteMovedStops = async (db, moved, news) => {
   if (moved.length === 0) return;

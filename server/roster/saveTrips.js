@@ -1,4 +1,4 @@
-import { compareWithStored, saveChanged } from './ownRows.js';
+import { pairWithStored, saveChanged } from './ownRows.js';
 import { resolveTrips } from './resolveTrips.js';
 import { saveRides } from './saveRides.js';
 import { distinct } from '../collections.js';
@@ -6,43 +6,70 @@ import { selectOwn } from '../db/rows.js';
 import { Refusal, invalid } from '../refusals.js';
 import { erasePositions } from '../tracking/endTracking.js';
 
-// A scan counts too: a child may be on a bus whose start was never reported.
-const hasStarted = ({ heardAt }) => heardAt !== null;
-const isUntouched = (trip) => trip.state === 'scheduled' && !hasStarted(trip);
+/** Locks trips. A rider's scan counts as a start: the trip's own may never have been reported. */
+export const lockTrips = async (db, provider, { trips = [], removeTrips = [] }) => {
+  const locked = await selectOwn(db, 'trips', provider.id, [
+    ...distinct(trips, 'id'),
+    ...removeTrips,
+  ])
+    .selectAll()
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+  const scanned = await db
+    .selectFrom('rides')
+    .select('tripId')
+    .where('tripId', 'in', distinct(locked, 'id'))
+    .where('statusEvent', 'is not', null)
+    .execute();
+  const scannedIds = new Set(distinct(scanned, 'tripId'));
+  return locked.map((trip) => ({
+    ...trip,
+    hasStarted: trip.heardAt !== null || scannedIds.has(trip.id),
+  }));
+};
 
 const tripStarted = ({ externalId }, consequence) =>
   new Refusal(409, 'trip_started', `Trip "${externalId}" has started, so ${consequence}.`);
 
 const checkChanges = (compared, removed) => {
-  const started = removed.find(hasStarted);
+  const started = removed.find(({ hasStarted }) => hasStarted);
   if (started) throw tripStarted(started, 'it cannot be removed');
   for (const { stored, row } of compared) {
     const isAnotherJourney =
       stored && (stored.date !== row.date || stored.direction !== row.direction);
-    if (isAnotherJourney && hasStarted(stored))
+    if (isAnotherJourney && stored.hasStarted)
       throw tripStarted(stored, 'its date and direction are fixed');
   }
 };
 
+/** `locked` is what `lockTrips` gave for the same call. */
 export const saveTrips = async (
   tx,
   provider,
-  { trips = [], removeTrips = [], skipStarted },
+  { trips = [], removeTrips = [], skipStarted, locked },
   news
 ) => {
   const { db } = tx;
   const removing = new Set(removeTrips);
   const both = trips.find(({ id }) => removing.has(id));
   if (both) throw invalid(`removeTrips names "${both.id}", which is also in trips.`);
-  const locked = await selectOwn(db, 'trips', provider.id, [...distinct(trips, 'id'), ...removing])
-    .selectAll()
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .execute();
-  const isInPlay = (stored) => !stored || !skipStarted || isUntouched(stored);
+  const isInPlay = (stored) =>
+    !stored || !skipStarted || (stored.state === 'scheduled' && !stored.hasStarted);
 
-  const resolved = await resolveTrips(db, provider, trips);
-  const all = await compareWithStored(db, provider, 'trips', resolved, ({ columns }) => columns);
+  // A trip emptied of riders keeps its times, for any scanned child who stays on it.
+  const columnsOf = ({ columns }, stored) => ({
+    ...columns,
+    firstTime: columns.firstTime ?? stored?.firstTime ?? null,
+    lastTime: columns.lastTime ?? stored?.lastTime ?? null,
+  });
+  const all = pairWithStored(
+    provider,
+    'trips',
+    await resolveTrips(db, provider, trips),
+    locked,
+    columnsOf
+  );
   const compared = all.filter(({ stored }) => isInPlay(stored));
   const removed = locked.filter((trip) => removing.has(trip.externalId) && isInPlay(trip));
   checkChanges(compared, removed);

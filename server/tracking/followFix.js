@@ -1,5 +1,4 @@
-import CheapRuler from 'cheap-ruler';
-
+import { metresBetween } from '../places.js';
 import { recordVisits } from './stopVisits.js';
 import { HOUR, SECOND } from '../../rules/durations.js';
 import { advance } from '../eta/progress.js';
@@ -16,10 +15,7 @@ export const findFixFault = ({ lat, lng, recordedAt }, now) => {
 };
 
 const canFollow = (earlier, fix) => {
-  const kilometres = new CheapRuler(fix.lat).distance(
-    [earlier.lng, earlier.lat],
-    [fix.lng, fix.lat]
-  );
+  const kilometres = metresBetween(earlier, fix) / 1000;
   // Fixes a moment apart differ by noise alone, which is no speed.
   const hours = Math.max(SECOND, fix.recordedAt - earlier.recordedAt) / HOUR;
   return fix.recordedAt > earlier.recordedAt && kilometres / hours <= MAX_KPH;

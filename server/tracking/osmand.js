@@ -23,6 +23,9 @@ const toInstant = (timestamp) => {
   return /T[\d:.]+$/.test(iso) ? `${iso}Z` : iso;
 };
 
+const plainValues = (fields) =>
+  Object.fromEntries(Object.entries(fields).filter(([, value]) => typeof value !== 'object'));
+
 const fromParameters = (parameters, now) => {
   const {
     id,
@@ -52,8 +55,8 @@ const fromJson = ({ device_id: vehicleNumber, location: { timestamp, coords } })
   lat: coords.latitude,
   lng: coords.longitude,
   recordedAt: timestamp,
-  speedKph: ifKnown(coords.speed * KPH_PER.metreASecond),
-  heading: ifKnown(coords.heading),
+  speedKph: ifKnown(plainValues(coords).speed * KPH_PER.metreASecond),
+  heading: ifKnown(plainValues(coords).heading),
 });
 
 /**
@@ -63,7 +66,7 @@ const fromJson = ({ device_id: vehicleNumber, location: { timestamp, coords } })
 export const acceptTrackerReport = async (context, provider, { query, body }, findFault) => {
   const position = body?.location?.coords
     ? fromJson(body)
-    : fromParameters({ ...body, ...query }, context.now());
+    : fromParameters(plainValues({ ...body, ...query }), context.now());
   const outcome = await acceptPositions(context, provider, [position], findFault);
   const fault = outcome.rejected[0]?.message;
   if (fault) throw invalid(`${fault} A tracker sends id, lat, lon and timestamp.`);

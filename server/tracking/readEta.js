@@ -1,8 +1,7 @@
+import { arrivalAt } from './arrival.js';
 import { selectTrips, withPlans } from './plans.js';
-import { SECOND } from '../../rules/durations.js';
 import { positionFreshness } from '../../rules/positionAge.js';
 import { findVisibleRide } from '../access/guardianship.js';
-import { estimateArrival } from '../eta/estimate.js';
 import { hasPassed } from '../eta/progress.js';
 import { toIso } from '../instants.js';
 import { Refusal } from '../refusals.js';
@@ -23,16 +22,11 @@ export const readEta = async ({ db, now, tracks }, parent, rideId) => {
   if (!track || positionFreshness(track.fix.recordedAt, now()) === 'unavailable')
     throw noEta('no_position');
 
-  const [{ plan }] = await withPlans(
+  const [trip] = await withPlans(
     db,
     await selectTrips(db).where('trips.id', '=', tripId).execute()
   );
-  const { seconds, refusal } = estimateArrival(plan, track.progress, stopId);
-  if (refusal) throw noEta(refusal, { passed: hasPassed(plan, track.progress, stopId) });
-  const { recordedAt } = track.fix;
-  return {
-    seconds,
-    arrivesAt: toIso(recordedAt + seconds * SECOND),
-    recordedAt: toIso(recordedAt),
-  };
+  const { seconds, arrivesAt, refusal } = arrivalAt(trip, track, stopId);
+  if (refusal) throw noEta(refusal, { passed: hasPassed(trip.plan, track.progress, stopId) });
+  return { seconds, arrivesAt: toIso(arrivesAt), recordedAt: toIso(track.fix.recordedAt) };
 };

@@ -12,13 +12,13 @@ const SAVE_EVERY_MS = 2 * SECOND;
 const [FAR, WELL_PAST] = [APPROACH_MINUTES.max + 1, -1];
 
 /** Each stop's minutes away, from FAR down to WELL_PAST. A fall may make an alert due. */
-const countdownsOf = ({ plan }, track, now) =>
+const countdownsOf = (trip, track, now) =>
   new Map(
-    plan.course.stops.map(({ id }) => [
+    trip.plan.course.stops.map(({ id }) => [
       id,
-      timePastStop(plan, track, id) >= PAST_STOP_MS
+      timePastStop(trip.plan, track, id) >= PAST_STOP_MS
         ? WELL_PAST
-        : Math.min(FAR, minutesAway(plan, track, id, now)),
+        : Math.min(FAR, minutesAway(trip, track, id, now)),
     ])
   );
 

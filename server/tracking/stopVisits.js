@@ -1,7 +1,7 @@
 import CheapRuler from 'cheap-ruler';
 
 import { MINUTE, SECOND } from '../../rules/durations.js';
-import { hasPassed } from '../eta/progress.js';
+import { PASSED_METRES, hasPassed } from '../eta/progress.js';
 
 const NEAR_METRES = 150;
 /** Between fixes this far apart, the bus may have been anywhere; on its route, round any corner. */
@@ -31,7 +31,9 @@ export const recordVisits = (plan, before, fix, progress) => {
   let visits = '';
   for (const [index, stop] of plan.course.stops.entries()) {
     passedAt.push(
-      hasPassed(plan, progress, stop.id) ? before?.passedAt[index] || fix.recordedAt : 0
+      progress.metres > stop.lastMetres + PASSED_METRES
+        ? before?.passedAt[index] || fix.recordedAt
+        : 0
     );
     const mayHaveCome =
       before?.visits[index] === MAY_HAVE_COME ||
@@ -45,7 +47,7 @@ export const recordVisits = (plan, before, fix, progress) => {
 /** How long ago, by the fixes' own times, the bus went past a stop; -1 if it has not. */
 export const timePastStop = (plan, track, stopId) => {
   const passedAt = track?.passedAt[plan.course.stops.findIndex(({ id }) => id === stopId)];
-  return passedAt ? track.fix.recordedAt - passedAt : -1;
+  return passedAt && hasPassed(plan, track.progress, stopId) ? track.fix.recordedAt - passedAt : -1;
 };
 
 /**

@@ -59,17 +59,38 @@ export const reachesLastStop = (plan, before, track) => {
   return wasOnItsWay && !track.progress.offRoute && track.progress.metres >= finish;
 };
 
+// A bus with nobody left may turn back early. One that is merely late is still on its route.
+const hasMovedOn = ({ date, nextTripTime, timezone }, track, now) =>
+  nextTripTime &&
+  now >= scheduledInstant(date, nextTripTime, timezone) &&
+  (track?.progress.offRoute || track?.progress.reversing);
+
 export const completeOverdueTrips = async (context) => {
   const trips = await context.db
     .selectFrom('trips')
     .innerJoin('providers', 'providers.id', 'trips.providerId')
     .select(['trips.id', 'providerId', 'externalId', 'date', 'firstTime', 'lastTime', 'timezone'])
+    .select((eb) =>
+      eb
+        .selectFrom('trips as next')
+        .select((next) => next.fn.min('next.firstTime').as('time'))
+        .whereRef('next.providerId', '=', 'trips.providerId')
+        .whereRef('next.date', '=', 'trips.date')
+        .whereRef('next.vehicleNumber', '=', 'trips.vehicleNumber')
+        .whereRef('next.firstTime', '>', 'trips.lastTime')
+        .where('next.state', '=', 'scheduled')
+        .as('nextTripTime')
+    )
     .where('activeSince', 'is not', null)
     .where('lastTime', 'is not', null)
     .where('tripsFromTracker', '=', 1)
     .execute();
   const now = context.now();
-  const overdue = trips.filter((trip) => now >= windowOf(trip, trip.timezone).closesAt);
+  const overdue = trips.filter(
+    (trip) =>
+      now >= windowOf(trip, trip.timezone).closesAt ||
+      hasMovedOn(trip, context.tracks.get(trip.id), now)
+  );
   await completeTrips(
     context,
     overdue.map((trip) => ({ trip, at: now }))

@@ -92,3 +92,14 @@ test('in the afternoon it is for the child on board', async (t) => {
   await drive(scene, 0, 500);
   assert.equal(await scene.told(), 1);
 });
+
+test('nor does it follow a missing boarding, as if the child were on the bus', async (t) => {
+  const scene = await started(t, { direction: 'dropoff', scans: 'both', riders: ['maya', 'leo'] });
+  await scene.world.event('dropped_off', { childId: 'leo' });
+  await scene.pass(2 * SECOND);
+  await drive(scene, 0, 500);
+  assert.deepEqual(
+    [(await scene.ana.ride()).childStatus, await scene.told()],
+    ['boarding_missing', 0]
+  );
+});

@@ -14,7 +14,7 @@ test('one bad event spoils no other, and each says why', async (t) => {
     world.eventFor('delayed', { delayMinutes: '7' }),
     { ...world.eventFor('route_started'), at: '2027-01-06 07:00' },
     world.eventFor('approaching'),
-    world.eventFor('boarded', { childId: 'leo', stopId: 'pine' }),
+    world.eventFor('corrected'),
     null,
     world.eventFor('route_started', { tripId: 'nope' }),
     world.eventFor('boarded', { childId: 'nobody' }),

@@ -149,3 +149,11 @@ test('waiting conversations come urgent first, then oldest first', async (t) => 
   ]);
   assert.equal(seq, 3);
 });
+
+test('removing a child keeps a message about their ride in the inbox, without them', async (t) => {
+  const { world, ana } = await withMessaging(t);
+  await ana.post('/me/messages', { id: 'one', body: 'Hello', rideId: (await ana.ride()).id });
+  await world.provider.delete('/provider/children/maya');
+  const [{ data }] = (await inbox(world)).items;
+  assert.deepEqual([data.body, data.childName], ['Hello', null]);
+});

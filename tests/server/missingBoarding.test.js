@@ -139,9 +139,17 @@ test('auto expects a kind of scan for 14 days after the route reported one', asy
     return (await alarms()).length;
   };
   assert.equal(await runEmpty('never scanned'), 0);
-  await world.event('boarded', { childId: 'maya' });
-  await pass(13 * DAY);
+  await world.event('boarded', { childId: 'maya', agoMs: 10 * DAY });
+  await pass(3 * DAY);
   assert.equal(await runEmpty('in the habit'), 1);
   await pass(2 * DAY);
   assert.equal(await runEmpty('out of it'), 1);
+});
+
+test('the 2 minutes count from the first fix beyond the stop, however sparse the fixes', async (t) => {
+  const { world, pass, alarms } = await started(t, { minutesAway: -5 });
+  await world.fix(2300, { agoMs: 130 * SECOND });
+  await world.fix(3300);
+  await pass(2 * SECOND);
+  assert.equal((await alarms()).length, 1);
 });

@@ -96,3 +96,29 @@ test('getting off and straight back on is not a double tap', async (t) => {
     await world.event(type, { ...maya, agoMs: (60 - 20 * index) * SECOND });
   assert.equal((await ana.alerts()).at(-1).type, 'boarded');
 });
+
+test('a scan at a stop that the roster lacks is kept, names no place, and tells the provider why', async (t) => {
+  const { world, ana } = await setUp(t, afternoon);
+  const { status, message } = await world.event('dropped_off', { ...maya, stopId: 'pine' });
+  assert.deepEqual([status, message.split(' ')[0]], ['accepted', 'stopId']);
+  assert.deepEqual(bodiesOf(await ana.alerts()), [
+    'Maya was dropped off, 3:10 PM. This is not the scheduled stop.',
+  ]);
+});
+
+test('a street that begins like the school is not taken for it', async (t) => {
+  const { world } = await setUp(t, morning);
+  const [route] = world.roster.routes;
+  const names = { elm: 'Lincoln', school: 'Bus loop' };
+  await world.saveRoster({
+    routes: [
+      {
+        ...route,
+        stops: route.stops.map((stop) => ({ ...stop, name: names[stop.id] ?? stop.name })),
+      },
+    ],
+  });
+  await world.event('dropped_off', { ...maya, stopId: 'school' });
+  await world.event('dropped_off', { childId: 'leo', stopId: 'elm' });
+  assert.deepEqual(await exceptionsOf(world), ['wrong_stop leo']);
+});

@@ -100,3 +100,15 @@ test('a stop that moves down the road is told; a nudged pin is not', async (t) =
   await moveOak(2400, 'Oak & 6th');
   assert.match((await told()).join(), /New stop: Oak & 6th. 3 rides changed in all.$/);
 });
+
+test('a change to another stop of the same name is told', async (t) => {
+  const { world, trips, told } = await termOf(t);
+  const [route] = world.roster.routes;
+  await world.saveRoster({
+    routes: [{ ...route, stops: route.stops.map((stop) => ({ ...stop, name: 'Main St' })) }],
+  });
+  await world.saveRoster({
+    trips: trips({ rides: [{ childId: 'maya', stopId: 'elm', scheduledTime: '07:30' }] }),
+  });
+  assert.match((await told()).join(), /New stop: Main St/);
+});

@@ -37,7 +37,7 @@ test('bad settings are refused by name, and change nothing', async (t) => {
     cutoffMinutes: '30',
     emergencyNumber: '9-1-1',
     messagingEnabld: true,
-    officeHours: [{ days: ['mon'], from: '17:00', to: '06:00' }],
+    officeHours: [{ days: ['mon'], from: '6am', to: '17:00' }],
   };
   for (const [field, value] of Object.entries(refused)) {
     const reply = await world.provider.patch('/provider/settings', { name: 'New', [field]: value });

@@ -111,3 +111,31 @@ test('a bus parked at the last stop has not arrived; the trip completes an hour 
   await pass(18 * MINUTE);
   assert.equal(await state(), 'completed');
 });
+
+test('a bus that waits at its first stop is not yet approaching, and its ETA includes the wait', async (t) => {
+  const { ana, pass, report } = await withTracker(t, { ...fromTracker, minutesAway: 20 });
+  await report(0);
+  await pass(3 * SECOND);
+  assert.deepEqual(await ana.alerts('approaching'), []);
+  const { seconds } = (await ana.get(`/rides/${(await ana.ride()).id}/eta`)).body;
+  assert.ok(seconds > 17 * 60, `${seconds} s`);
+  await pass(15 * MINUTE);
+  await report(0);
+  await pass(0);
+  assert.equal((await ana.alerts('approaching')).length, 1);
+});
+
+test('a bus that leaves its route for its next trip completes the first; a late one does not', async (t) => {
+  const { world, ana, pass, report } = await withTracker(t, { ...fromTracker, minutesAway: 5 });
+  await world.addTrip({ id: 'second', minutesAway: 30, riders: ['leo'] });
+  const states = async () => (await ana.rides()).map(({ state }) => state);
+  await report(0);
+  await pass(27 * MINUTE);
+  await report(4000);
+  await pass(MINUTE);
+  assert.deepEqual(await states(), ['active', 'scheduled']);
+  await world.fix(4000, { east: 600 });
+  await pass(MINUTE);
+  await report(0);
+  assert.deepEqual(await states(), ['completed', 'active']);
+});

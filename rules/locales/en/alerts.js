@@ -44,6 +44,7 @@ export default {
     title: "{{child}}'s schedule changed",
     body: "{{child}}'s {{ride}} on {{day}} changed.",
     removed: "{{child}}'s {{ride}} on {{day}} was removed from the schedule.",
+    reinstated: 'It is no longer cancelled.',
     time: 'New time: {{to}} (was {{from}}).',
     date: 'New day: {{to}} (was {{from}}).',
     stop: 'New stop: {{to}}.',

@@ -47,6 +47,7 @@ export default {
     title: 'Cambió el horario de {{child}}',
     body: 'Cambió el {{ride}} de {{child}} del {{day}}.',
     removed: 'Se quitó del horario el {{ride}} de {{child}} del {{day}}.',
+    reinstated: 'Ya no está cancelado.',
     time: 'Nueva hora: {{to}} (antes {{from}}).',
     date: 'Nuevo día: {{to}} (antes {{from}}).',
     stop: 'Nueva parada: {{to}}.',
