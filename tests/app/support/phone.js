@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { createHardware } from './hardware/hardware.js';
+import { stopAllTimers } from './timers.js';
 
 const PATIENCE_MS = 30_000;
 const POLL_MS = 20;
@@ -100,6 +101,7 @@ export const createPhone = (server) => {
       if (!app) return;
       hardware.setAppState('background');
       await app.unmountAsync();
+      stopAllTimers();
       app = null;
     },
 
