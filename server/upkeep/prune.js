@@ -3,7 +3,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { DAY } from '../../rules/durations.js';
 import { distinct } from '../collections.js';
 
-const ROWS_PER_DELETE = 2000;
+const ROWS_PER_DELETE = 250;
 
 /** Each table's rows go once the instant in `column` is `keptMs` old. */
 const RETENTION = [
