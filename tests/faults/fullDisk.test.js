@@ -1,36 +1,51 @@
 import assert from 'node:assert/strict';
-import { execFileSync, spawnSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import { test } from 'node:test';
 
-import { startCluster } from './support/cluster.js';
+import { DATABASES, startCluster } from './support/cluster.js';
 import { startTraffic } from './support/traffic.js';
 import { waitFor } from '../support/waitFor.js';
 
-const skip =
+const NO_PRLIMIT =
   Boolean(spawnSync('prlimit', ['--version']).error) && 'prlimit is missing: it is part of Linux';
 
 // With a file size limit of one byte, every write fails as it does on a full disk.
-const limitFileSize = ({ pid }, bytes) =>
-  execFileSync('prlimit', [`--pid=${pid}`, `--fsize=${bytes}:`]);
+const limitFileSize = (pid, bytes, owner) =>
+  spawnSync('prlimit', [`--pid=${pid}`, `--fsize=${bytes}:`], owner);
 
-test(
-  'a full disk gets a 5xx and never an accepted, and nothing is lost once there is room',
-  { skip },
-  async (t) => {
-    const cluster = await startCluster(t, { database: 'sqlite' });
-    const [node] = cluster.nodes;
+/** Each fills the disk, and gives the function that makes room again. */
+const FILL = {
+  sqlite: ({ nodes: [node] }) => {
+    limitFileSize(node.process.pid, 1);
+    return () => limitFileSize(node.process.pid, 'unlimited');
+  },
+  // PostgreSQL shuts down when it cannot write its log, and is started again by its operator.
+  postgres: ({ postgres }) => {
+    for (const pid of postgres.processIds()) limitFileSize(pid, 1, postgres.owner);
+    return async () => {
+      await waitFor(() => !postgres.isRunning(), 'PostgreSQL to give up');
+      postgres.start();
+    };
+  },
+};
+
+for (const [database, { skip }] of Object.entries(DATABASES)) {
+  const name = `a full disk gets a 5xx, never an accepted, and loses nothing: ${database}`;
+  test(name, { skip: skip || NO_PRLIMIT }, async (t) => {
+    const cluster = await startCluster(t, { database });
+    const { world } = cluster;
     const traffic = await startTraffic(cluster);
     await traffic.progress();
 
-    limitFileSize(node.process, 1);
-    const events = [cluster.world.eventFor('boarded', { childId: 'maya' })];
-    const { status, body } = await cluster.world.provider.post('/provider/events', { events });
+    const makeRoom = FILL[database](cluster);
+    const events = [world.eventFor('boarded', { childId: 'maya' })];
+    const { status, body } = await world.provider.post('/provider/events', { events });
     assert.deepEqual([status, body.error], [503, 'unavailable']);
     await waitFor(() => traffic.failures.length >= 5);
-    limitFileSize(node.process, 'unlimited');
+    await makeRoom();
 
     await traffic.settle();
     assert.deepEqual(new Set(traffic.failures), new Set([503]));
-    assert.equal((await cluster.world.postEvents(events))[0].status, 'accepted');
-  }
-);
+    assert.equal((await world.postEvents(events))[0].status, 'accepted');
+  });
+}

@@ -1,6 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { chownSync, mkdtempSync, rmSync } from 'node:fs';
+import { chownSync, existsSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import pg from 'pg';
@@ -53,5 +53,18 @@ export const startPostgres = async ({ durable = false } = {}) => {
     await queryOnce(urlOf('postgres'), `create database ${name}`);
     return urlOf(name);
   };
-  return { createDatabase, start, halt, stop };
+  const pidFile = path.join(folder, 'postmaster.pid');
+  const processIds = () => {
+    const [main] = readFileSync(pidFile, 'utf8').split('\n');
+    return [main, ...execFileSync('pgrep', ['-P', main], { encoding: 'utf8' }).trim().split('\n')];
+  };
+  return {
+    createDatabase,
+    start,
+    halt,
+    stop,
+    owner,
+    processIds,
+    isRunning: () => existsSync(pidFile),
+  };
 };
