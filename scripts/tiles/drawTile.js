@@ -1,3 +1,4 @@
+import { thinOut } from '../../rules/thinOut.js';
 import { MIN_ZOOM } from '../../src/components/Map/geometry/framing.js';
 import { squaresIn, TILE_UNITS } from '../../src/components/Map/geometry/mercator.js';
 import { stretchesWithin, toPathData } from '../../src/components/Map/geometry/paths.js';
@@ -15,16 +16,6 @@ export const squaresOver = (box) =>
   Array.from({ length: DEEPEST_ZOOM - MIN_ZOOM + 1 }, (_, level) =>
     squaresIn(box, MIN_ZOOM + level)
   ).flat();
-
-const thinOut = (line, tolerance) => {
-  let kept = line[0];
-  return line.filter((point, index) => {
-    const isEnd = index === 0 || index === line.length - 1;
-    if (!isEnd && Math.hypot(point.x - kept.x, point.y - kept.y) < tolerance) return false;
-    kept = point;
-    return true;
-  });
-};
 
 /**
  * One tile as SVG path data for each layer.

@@ -1,5 +1,7 @@
 import { leastBy } from './leastBy.js';
-import { buildLine, flatten, passesNear } from './line.js';
+import { bestPasses, buildLine, flatten, passesNear } from './line.js';
+
+const MAX_CHOICES = 12;
 
 // Costs are in metres between a stop and the line.
 const KERB_METRES = 20;
@@ -11,7 +13,8 @@ const TIE_BREAK = 1e-6;
 const passesOf = (line, stop) => {
   const passes = passesNear(line, flatten(line, stop), Infinity);
   const nearest = leastBy(passes, ({ gap }) => gap).gap;
-  return passes.filter(({ gap }) => gap <= nearest + CHOICE_METRES);
+  const choices = passes.filter(({ gap }) => gap <= nearest + CHOICE_METRES);
+  return bestPasses(choices, MAX_CHOICES, ({ gap }) => gap);
 };
 
 const orderCost = (from, to) => {

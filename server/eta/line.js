@@ -1,9 +1,14 @@
 import polylines from '@mapbox/polyline';
 import CheapRuler from 'cheap-ruler';
 
+import { thinOut } from '../../rules/thinOut.js';
+
 const ENCODED_POLYLINE = /^[?-~]+[?-^]$/;
 // Segments share a bounding box in blocks, so that a lookup skips nearly all of a long route.
 const BLOCK_SIZE = 16;
+
+// A line recorded by GPS has a knot of points wherever the bus stood, which is no distance driven.
+const KNOT_METRES = 20;
 
 const decode = (polyline) => {
   const points = ENCODED_POLYLINE.test(polyline) ? polylines.decode(polyline) : [];
@@ -31,7 +36,10 @@ export const flatten = ({ origin, ruler }, { lat, lng }) => ({
 export const buildLine = (polyline) => {
   const points = decode(polyline).map(([lat, lng]) => ({ lat, lng }));
   const plane = { origin: points[0], ruler: new CheapRuler(points[0].lat, 'meters') };
-  const corners = points.map((point) => flatten(plane, point));
+  const corners = thinOut(
+    points.map((point) => flatten(plane, point)),
+    KNOT_METRES
+  );
   let length = 0;
   const segments = corners.slice(1).map((end, index) => {
     const { x, y } = corners[index];
@@ -72,3 +80,12 @@ export const passesNear = (line, { x, y }, radius) => {
   }
   return passes;
 };
+
+/** At most `count` passes, those of the lowest cost, still in route order. */
+export const bestPasses = (passes, count, costOf) =>
+  passes.length <= count
+    ? passes
+    : passes
+        .toSorted((a, b) => costOf(a) - costOf(b))
+        .slice(0, count)
+        .sort((a, b) => a.metres - b.metres);

@@ -1,10 +1,12 @@
 import { leastBy } from './leastBy.js';
-import { passesNear } from './line.js';
+import { bestPasses, passesNear } from './line.js';
 import { SECOND } from '../../rules/durations.js';
 
 const ON_ROUTE_METRES = 150;
 /** What a fix may be wrong by, along the route. */
 export const NOISE_METRES = 100;
+// Progress travels between nodes in small messages, so it keeps only the likeliest places.
+const MAX_TRAILS = 5;
 const WINDING = 1.5;
 const TOWN_METRES_A_SECOND = 14;
 const TOP_METRES_A_SECOND = 35;
@@ -22,7 +24,10 @@ const isDirect = (driven, straight) => Math.abs(driven) <= WINDING * straight + 
  */
 export const findTrails = (line, progress, point) => {
   const straight = progress ? distance(point, progress.point) : 0;
-  return passesNear(line, point, ON_ROUTE_METRES).map(({ metres, gap }) => {
+  const expected = (progress?.metres ?? 0) + straight;
+  const costOf = ({ metres, gap }) => gap + DETOUR_WEIGHT * Math.abs(metres - expected);
+  const passes = bestPasses(passesNear(line, point, ON_ROUTE_METRES), MAX_TRAILS, costOf);
+  return passes.map(({ metres, gap }) => {
     const before = leastBy(progress?.trails ?? [], (trail) => Math.abs(metres - trail.metres));
     return before && isDirect(metres - before.metres, straight)
       ? { metres, gap, fixes: before.fixes + 1, lowest: Math.min(before.lowest, metres) }
