@@ -2,7 +2,6 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { Provider as StoreProvider } from 'jotai';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PaperProvider } from 'react-native-paper';
 import { RootSiblingParent } from 'react-native-root-siblings';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -17,15 +16,13 @@ const App = () => (
     <StoreProvider store={store}>
       <I18nextProvider i18n={i18n}>
         <SafeAreaProvider>
-          <KeyboardProvider>
-            <PaperProvider theme={paperTheme}>
-              <RootSiblingParent>
-                <BottomSheetModalProvider>
-                  <Root />
-                </BottomSheetModalProvider>
-              </RootSiblingParent>
-            </PaperProvider>
-          </KeyboardProvider>
+          <PaperProvider theme={paperTheme}>
+            <RootSiblingParent>
+              <BottomSheetModalProvider>
+                <Root />
+              </BottomSheetModalProvider>
+            </RootSiblingParent>
+          </PaperProvider>
         </SafeAreaProvider>
       </I18nextProvider>
     </StoreProvider>

@@ -1,5 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import PropTypes from 'prop-types';
+import { Fragment } from 'react';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import AlertsScreen from '../components/Alerts/AlertsScreen.js';
 import CalendarScreen from '../components/Calendar/CalendarScreen.js';
@@ -38,15 +40,21 @@ const SCREENS = {
   },
 };
 
-const Routes = ({ phase }) => (
-  <Stack.Navigator screenOptions={{ headerShown: false, animation: 'fade' }}>
-    <Stack.Group navigationKey={phase}>
-      {Object.entries(SCREENS[phase]).map(([name, component]) => (
-        <Stack.Screen key={name} name={name} component={component} />
-      ))}
-    </Stack.Group>
-  </Stack.Navigator>
-);
+const Routes = ({ phase }) => {
+  // The dispatch thread brings its own provider, and on Android two at once break each other.
+  const Keyboard = phase === 'signedOut' ? KeyboardProvider : Fragment;
+  return (
+    <Keyboard>
+      <Stack.Navigator screenOptions={{ headerShown: false, animation: 'fade' }}>
+        <Stack.Group navigationKey={phase}>
+          {Object.entries(SCREENS[phase]).map(([name, component]) => (
+            <Stack.Screen key={name} name={name} component={component} />
+          ))}
+        </Stack.Group>
+      </Stack.Navigator>
+    </Keyboard>
+  );
+};
 
 Routes.propTypes = { phase: PropTypes.oneOf(Object.keys(SCREENS)).isRequired };
 

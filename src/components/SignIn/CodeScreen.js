@@ -67,7 +67,7 @@ const CodeScreen = () => {
   };
 
   return (
-    <Screen scroll title={t('signIn.codeTitle')}>
+    <Screen scroll form title={t('signIn.codeTitle')}>
       <AppText variant="status" heading={2} style={styles.heading}>
         {t('signIn.codeHeading')}
       </AppText>

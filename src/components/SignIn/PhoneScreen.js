@@ -60,7 +60,7 @@ const PhoneScreen = () => {
   };
 
   return (
-    <Screen scroll title={t('common.appName')} leading={<AppBadge />}>
+    <Screen scroll form title={t('common.appName')} leading={<AppBadge />}>
       {reason && (
         <Banner tone="info" icon="information" message={t(`signIn.signedOut.${reason}`)} />
       )}

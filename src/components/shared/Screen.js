@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -16,7 +16,8 @@ const KEYBOARD_CLEARANCE = 120;
 
 /**
  * The frame of every screen: pill bar, chips and Offline banner over the content. With `scroll` the
- * content is a padded column; with `floating` it fills the screen, under the bar.
+ * content is a padded column, which as a `form` makes way for the keyboard; with `floating` it fills
+ * the screen, under the bar.
  */
 const Screen = ({
   title,
@@ -26,6 +27,8 @@ const Screen = ({
   action,
   chips,
   scroll,
+  scrollRef,
+  form,
   floating,
   onHeaderLayout,
   refreshControl,
@@ -36,6 +39,7 @@ const Screen = ({
   const insets = useSafeAreaInsets();
   const goBack = onBack ?? (() => navigation.goBack());
   const back = <IconButton icon="arrow-left" label={t('common.back')} onPress={goBack} />;
+  const Scroller = form ? KeyboardAwareScrollView : ScrollView;
 
   return (
     <View role={role} lang={i18n.language} style={styles.screen}>
@@ -47,15 +51,16 @@ const Screen = ({
         <OfflineBanner style={styles.banner} />
       </View>
       {scroll ? (
-        <KeyboardAwareScrollView
-          bottomOffset={KEYBOARD_CLEARANCE}
+        <Scroller
+          ref={scrollRef}
+          {...(form && { bottomOffset: KEYBOARD_CLEARANCE })}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           tabIndex={0}
           style={layout.fill}
           contentContainerStyle={[styles.column, { paddingBottom: insets.bottom + space.xl }]}>
           {children}
-        </KeyboardAwareScrollView>
+        </Scroller>
       ) : (
         <View style={floating ? StyleSheet.absoluteFill : layout.fill}>{children}</View>
       )}
@@ -71,6 +76,8 @@ Screen.propTypes = {
   action: PillBar.propTypes.action,
   chips: PropTypes.node,
   scroll: PropTypes.bool,
+  scrollRef: PropTypes.object,
+  form: PropTypes.bool,
   floating: PropTypes.bool,
   onHeaderLayout: PropTypes.func,
   refreshControl: PropTypes.element,
