@@ -3,6 +3,13 @@ import Toast from 'react-native-root-toast';
 
 const MAX_TEXTS = 2;
 const ABOVE_HOME_BAR = 56;
+// The library's look is a large, centred box, which would cover a card's buttons.
+const LOOK = {
+  opacity: 1,
+  shadow: false,
+  containerStyle: { marginHorizontal: 16, paddingHorizontal: 16, borderRadius: 12 },
+  textStyle: { fontSize: 14, textAlign: 'left' },
+};
 
 let showing = null;
 
@@ -13,7 +20,7 @@ export const showToast = (text) => {
   const toast = Toast.show(texts.join('\n\n'), {
     duration: Toast.durations.LONG,
     position: -ABOVE_HOME_BAR,
-    opacity: 1,
+    ...LOOK,
     onHide: () => {
       if (showing?.toast === toast) showing = null;
     },

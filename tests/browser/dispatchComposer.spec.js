@@ -1,3 +1,4 @@
+import { enlargeText } from './support/accessibility.js';
 import { BOTH_ENABLED, officeOf, openThread, threadOn } from './support/dispatch.js';
 import { expect, test } from './support/fixtures.js';
 import { HOUR, MINUTE } from '../../rules/durations.js';
@@ -160,3 +161,19 @@ test('the box, Send and the urgent card fit in what a keyboard leaves of a small
     await expect(part).toBeInViewport({ ratio: 1 });
   }
 });
+
+for (const callingEnabled of [true, false]) {
+  test(`the urgent card's number shows at 200% text, with calling ${callingEnabled ? 'on' : 'off'}`, async ({
+    phone,
+    world,
+  }) => {
+    await officeOf(world).set({ callingEnabled });
+    const thread = await openThread(phone, world.phones.ana);
+    await thread.box.fill('My son never got off the bus and nobody knows where he is');
+    await expect(thread.notices).toContainText(CANNOT_HELP);
+
+    await enlargeText(phone.page);
+
+    await expect(thread.notices.getByText('Emergency: call 911')).toBeInViewport({ ratio: 1 });
+  });
+}

@@ -1,3 +1,4 @@
+import { interceptSends, openThread, refuse } from './support/dispatch.js';
 import { expect, test } from './support/fixtures.js';
 import { FULL_SERVICE, leaveMayaOnTheBus, neverScanMaya } from './support/scenes.js';
 import { MINUTE } from '../../rules/durations.js';
@@ -121,6 +122,23 @@ test('a device with no dialer shows the emergency number to copy', async ({
   expect(await phone.page.evaluate(() => navigator.clipboard.readText())).toBe('911');
 });
 
+test('a number that the browser refused to copy is not called copied', async ({
+  newPhone,
+  world,
+}) => {
+  const phone = await newPhone({ isMobile: false, hasTouch: false });
+  await openThread(phone, world.phones.ana);
+  await phone.page.evaluate(() => {
+    navigator.clipboard.writeText = () => Promise.reject(new Error('Refused'));
+  });
+
+  await phone.button(CALL).click();
+  await phone.button('Copy number').click();
+
+  await expect(phone.text("The number couldn't be copied.")).toBeVisible();
+  await expect(phone.button('Copied')).toBeHidden();
+});
+
 test('the short form stands under "Location unavailable." and not before', async ({
   phone,
   world,
@@ -155,4 +173,15 @@ test('a message that has not gone carries the short form', async ({ phone, world
 
   await expect(phone.text('Not sent yet')).toBeVisible();
   await expect(shortForm(phone.page)).toHaveCount(2);
+});
+
+test('a message that the server refused carries the short form', async ({ phone, world }) => {
+  const thread = await openThread(phone, world.phones.ana);
+  await interceptSends(phone, refuse);
+
+  await thread.send('Is the bus coming?');
+
+  const list = phone.page.getByRole('group', { name: phone.t('dispatch.thread.label') });
+  await expect(list).toContainText('Not sent');
+  await expect(shortForm(list)).toContainText(SHORT_FORM);
 });

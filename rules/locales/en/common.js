@@ -31,6 +31,7 @@ export default {
   },
   bus: 'Bus {{bus}}',
   withdrawn: 'Withdrawn: this was reported by mistake.',
+  aboutEarlierBus: 'No longer applies: the ride moved to another bus.',
   messageDispatch: 'Message dispatch',
   callDispatch: 'Call dispatch',
   callNumber: 'Call {{number}}',
@@ -38,4 +39,5 @@ export default {
   noDialer: "This device can't place calls. Dial this number from a phone.",
   copyNumber: 'Copy number',
   copied: 'Copied',
+  notCopied: "The number couldn't be copied.",
 };

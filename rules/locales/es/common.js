@@ -31,11 +31,13 @@ export default {
   },
   bus: 'Autobús {{bus}}',
   withdrawn: 'Anulado: se informó por error.',
+  aboutEarlierBus: 'Ya no aplica: el viaje pasó a otro autobús.',
   messageDispatch: 'Escribir a la central',
   callDispatch: 'Llamar a la central',
   callNumber: 'Llamar al {{number}}',
   emergencyCall: 'Emergencia: llamar al {{number}}',
   noDialer: 'Este dispositivo no puede llamar. Marque este número desde un teléfono.',
   copyNumber: 'Copiar número',
+  notCopied: 'No se pudo copiar el número.',
   copied: 'Copiado',
 };

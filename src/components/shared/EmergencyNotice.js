@@ -9,17 +9,25 @@ import { colors, radius, space } from '../../styles/theme.js';
 
 /**
  * The short form of the notice. `urgent` is the louder card for a message that sounds like an
- * emergency; `numberAsText` leaves out the call button.
+ * emergency: its number comes first, since large text may leave room for little else. `numberAsText`
+ * leaves out the call button.
  */
 const EmergencyNotice = ({ numberAsText, urgent, style }) => {
   const { t } = useTranslation();
   const { number, advice } = useEmergencyNumber();
+  const button = number && !numberAsText && <EmergencyCallButton number={number} loud={urgent} />;
   return (
     <View
       testID="emergency-notice"
       role={urgent ? 'alert' : undefined}
-      style={[styles.notice, urgent && styles.urgent, style]}>
-      <AppText variant={urgent ? 'body' : 'caption'} style={styles.words}>
+      style={[styles.notice, urgent ? styles.urgent : styles.quiet, style]}>
+      {urgent && button}
+      {urgent && number && numberAsText && (
+        <AppText variant="heading" tone="danger">
+          {t('common.emergencyCall', { number })}
+        </AppText>
+      )}
+      <AppText variant={urgent ? 'body' : 'caption'} style={!urgent && styles.words}>
         <AppText
           variant={urgent ? 'body' : 'caption'}
           tone={urgent ? 'danger' : 'text'}
@@ -28,7 +36,7 @@ const EmergencyNotice = ({ numberAsText, urgent, style }) => {
         </AppText>{' '}
         {advice}
       </AppText>
-      {number && !numberAsText && <EmergencyCallButton number={number} loud={urgent} />}
+      {!urgent && button}
     </View>
   );
 };
@@ -41,9 +49,6 @@ EmergencyNotice.propTypes = {
 
 const styles = StyleSheet.create({
   notice: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
     gap: space.sm,
     paddingVertical: space.sm,
     paddingHorizontal: space.md,
@@ -52,6 +57,7 @@ const styles = StyleSheet.create({
     borderColor: colors.divider,
     backgroundColor: colors.surface,
   },
+  quiet: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   urgent: {
     paddingVertical: space.md,
     borderColor: colors.danger,

@@ -6,19 +6,21 @@ import AppText from './AppText.js';
 import Button from './Button.js';
 import ButtonRow from './ButtonRow.js';
 import Dialog from './Dialog.js';
+import FieldError from './FieldError.js';
 import { formatPhone } from '../../../rules/phoneNumber.js';
 import { copyText } from '../../platform/clipboard';
 
 /** Stands in for the dialer on a device that has none. */
 const NumberDialog = ({ title, number, onClose }) => {
   const { t } = useTranslation();
-  const [copied, setCopied] = useState(false);
+  const [copied, setCopied] = useState(null);
   return (
     <Dialog visible title={title} onDismiss={onClose}>
       <AppText tone="muted">{t('common.noDialer')}</AppText>
       <AppText variant="status" selectable>
         {formatPhone(number)}
       </AppText>
+      <FieldError message={copied === false ? t('common.notCopied') : null} />
       <ButtonRow>
         <Button
           icon={copied ? 'check' : 'content-copy'}
