@@ -1,4 +1,5 @@
 import { MINUTE } from './durations.js';
+import { isAlarm } from './eventTypes.js';
 import { translator } from './i18n.js';
 import { isOver } from './rideStatus.js';
 import { formatClock, formatMinutes } from './time.js';
@@ -10,8 +11,11 @@ const STAGES = {
   scheduled: { tone: 'neutral', step: 0 },
   overdue: { tone: 'warning', step: 0 },
   onTheWay: { tone: 'info', step: 1 },
+  pastStop: { tone: 'neutral', step: 1 },
   onBoard: { tone: 'info', step: 2 },
+  onWrongBus: { tone: 'warning', step: 2 },
   droppedOff: { tone: 'success', step: 3 },
+  atWrongStop: { tone: 'warning', step: 3 },
   boardingMissing: { tone: 'danger', step: 1 },
   stopMissed: { tone: 'danger', step: 1 },
   dropOffMissing: { tone: 'danger', step: 2 },
@@ -25,13 +29,14 @@ const isOverdue = ({ startsAt, delayMinutes }, now) =>
   now > Date.parse(startsAt) + (delayMinutes ?? 0) * MINUTE + OVERDUE_AFTER_MS;
 
 /** A scan outranks the ride's state: a child on a cancelled bus is still on that bus. */
-const stageOf = (ride, now) => {
+const stageOf = (ride, { now, isPastStop }) => {
   const { childStatus, state, statusEvent } = ride;
   if (childStatus === 'drop_off_missing') return 'dropOffMissing';
-  if (childStatus === 'dropped_off') return 'droppedOff';
+  if (childStatus === 'dropped_off')
+    return statusEvent.facts.wrongStop ? 'atWrongStop' : 'droppedOff';
   if (childStatus === 'on_board') {
-    const isOwnBus = !statusEvent.facts.scheduledBus;
-    return state === 'completed' && isOwnBus ? 'endedOnBoard' : 'onBoard';
+    if (statusEvent.facts.scheduledBus) return 'onWrongBus';
+    return state === 'completed' ? 'endedOnBoard' : 'onBoard';
   }
   if (childStatus === 'boarding_missing') {
     return statusEvent.facts.stopMissed ? 'stopMissed' : 'boardingMissing';
@@ -39,21 +44,30 @@ const stageOf = (ride, now) => {
   if (state === 'cancelled') return 'cancelled';
   if (childStatus === 'skipped') return 'skipped';
   if (state === 'completed') return 'endedUnscanned';
-  if (state === 'active') return 'onTheWay';
+  if (state === 'active') return isPastStop ? 'pastStop' : 'onTheWay';
   return isOverdue(ride, now) ? 'overdue' : 'scheduled';
 };
 
+/** The provider's own reason, such as "Snow day.", while its event is the latest. */
+const noteOn = (type, { lastEvent }) => lastEvent?.type === type && lastEvent.facts.note;
+
+const joined = (...sentences) => sentences.filter(Boolean).join(' ');
+
 const warningsOf = (ride, stage, say, language) => {
   const facts = ride.statusEvent?.facts ?? {};
-  const isLate = ride.delayMinutes > 0 && !isOver(ride) && STAGES[stage].step !== null;
+  const isRiding = STAGES[stage].step !== null && ride.childStatus !== 'dropped_off';
+  // The delay is the scheduled bus's.
+  const isLate = ride.delayMinutes > 0 && !isOver(ride) && isRiding && !facts.scheduledBus;
   return [
     facts.scheduledBus && say('alerts.wrongBus'),
     facts.wrongStop && say('alerts.wrongStop'),
     facts.despiteSkip && say('alerts.despiteSkip'),
-    stage === 'onBoard' && ride.state === 'cancelled' && say('home.warning.cancelled'),
+    ride.childStatus === 'on_board' && ride.state === 'cancelled' && say('home.warning.cancelled'),
     isLate &&
-      stage !== 'droppedOff' &&
-      say('home.warning.late', { duration: formatMinutes(ride.delayMinutes, language) }),
+      joined(
+        say('home.warning.late', { duration: formatMinutes(ride.delayMinutes, language) }),
+        noteOn('delayed', ride)
+      ),
     ride.pendingChange === 'skipped' && say('home.warning.pendingSkip'),
     ride.pendingChange &&
       ride.pendingChange !== 'skipped' &&
@@ -67,7 +81,7 @@ const warningsOf = (ride, stage, say, language) => {
  * reported.
  *
  * @param {object} ride
- * @param {{language: string, timezone: string, now: number}} reader
+ * @param {{language: string, timezone: string, now: number, isPastStop?: boolean}} reader
  * @returns {{headline: string, detail: string, warnings: string[], tone: string, step: ?number}}
  */
 export const summarizeRide = (ride, reader) => {
@@ -88,11 +102,25 @@ export const summarizeRide = (ride, reader) => {
     start: timeOf(ride.startsAt),
   };
   const say = (key, values) => t(key, { context: direction, replace: { ...replace, ...values } });
-  const stage = stageOf(ride, reader.now);
+  const stage = stageOf(ride, reader);
   return {
     ...STAGES[stage],
     headline: say(`home.stage.${stage}.headline`),
-    detail: say(`home.stage.${stage}.detail`),
+    detail: joined(
+      say(`home.stage.${stage}.detail`),
+      stage === 'cancelled' && noteOn('cancelled', ride)
+    ),
     warnings: warningsOf(ride, stage, say, reader.language),
   };
+};
+
+/**
+ * The ride's last event, for a line under its status; null where the status already says it or has
+ * overtaken it. A scan that arrives late resolves an alarm whose own time is later.
+ */
+export const eventBesideStatus = (ride) => {
+  const { lastEvent, statusEvent } = ride;
+  if (!lastEvent || lastEvent.id === statusEvent?.id || isAlarm(lastEvent)) return null;
+  const isNoLongerComing = isOver(ride) || ride.childStatus === 'dropped_off';
+  return lastEvent.type === 'approaching' && isNoLongerComing ? null : lastEvent;
 };

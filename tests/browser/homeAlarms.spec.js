@@ -1,6 +1,7 @@
 import { expect, test } from './support/fixtures.js';
 import { FULL_SERVICE, leaveMayaOnTheBus, MAYA, neverScanMaya } from './support/scenes.js';
 import { DAY } from '../../rules/durations.js';
+import { drive } from '../support/drive.js';
 
 const card = (phone) => phone.page.getByTestId('card-Maya');
 const pinned = (phone) => phone.page.getByTestId('pinned-alarm');
@@ -29,6 +30,17 @@ test('a missing drop-off tops Home, with dispatch one tap away', async ({
     return body.items.find(({ kind }) => kind === 'message')?.data;
   };
   await expect.poll(message).toMatchObject({ childId: 'maya', tripId: 'trip-1' });
+});
+
+test('Home scrolls back to a drop-off that goes missing', async ({ phone, world, passTime }) => {
+  await phone.signIn(world.phones.ana);
+  await phone.page.setViewportSize({ width: 390, height: 400 });
+  await card(phone).evaluate((last) => last.scrollIntoView());
+  await expect(phone.text('Leo')).not.toBeInViewport();
+
+  await leaveMayaOnTheBus({ world, passTime });
+
+  await expect(pinned(phone).getByRole('heading')).toBeInViewport({ ratio: 1 });
 });
 
 test('it stays pinned whatever the toggles, past a relaunch and midnight, until a scan comes', async ({
@@ -100,6 +112,33 @@ test('a wrong bus shows on the card with its alert turned off', async ({ phone, 
 
   await expect(card(phone)).toContainText('Bus 7 is not the scheduled bus (12).');
   await expect(card(phone).getByRole('button', { name: 'Call dispatch' })).toBeVisible();
+});
+
+test('a bus that has passed the stop is no longer on the way', async ({
+  phone,
+  world,
+  passTime,
+}) => {
+  await phone.signIn(world.phones.ana);
+  await world.event('route_started');
+  await drive({ world, pass: passTime }, 1500, 2500);
+
+  await expect(card(phone)).toContainText('Bus has passed the stop');
+});
+
+test("after a move to another bus, the old one's news is not called a mistake", async ({
+  phone,
+  world,
+}) => {
+  await world.event('cancelled');
+  const spare = world.tripFor({ id: 'spare', vehicleNumber: '44', riders: ['maya'] });
+  await world.saveRoster({ trips: [world.tripFor({ riders: ['leo'] }), spare] });
+  await phone.signIn(world.phones.ana);
+
+  await card(phone).getByText('Scheduled at Oak & 3rd, bus 44.').click();
+
+  const cancellation = phone.page.getByTestId('timeline-event').first();
+  await expect(cancellation).toContainText('No longer applies: the ride moved to another bus.');
 });
 
 test.describe('in the afternoon', () => {

@@ -5,7 +5,7 @@ import { describe, test } from 'node:test';
 import { HOUR, MINUTE } from '../../rules/durations.js';
 import { leadRide } from '../../rules/leadRide.js';
 import { childStatusOf } from '../../rules/rideStatus.js';
-import { summarizeRide } from '../../rules/rideSummary.js';
+import { eventBesideStatus, summarizeRide } from '../../rules/rideSummary.js';
 
 const timezone = 'America/New_York';
 const at = (time) => `2027-03-10T${time}:00-05:00`;
@@ -47,7 +47,7 @@ describe('summarizeRide', () => {
       statusEvent: scan('boarded', '07:43'),
     });
     assert.equal(headline, 'On the bus since 7:43 AM');
-    assert.deepEqual(warnings, ['This route was cancelled.']);
+    assert.deepEqual(warnings, ['This ride was cancelled.']);
   });
 
   test('a finished route with no drop-off scan says neither on board nor dropped off', () => {
@@ -62,8 +62,26 @@ describe('summarizeRide', () => {
   test("a child on another bus is still on it when their own bus's route ends", () => {
     const statusEvent = scan('boarded', '07:43', { bus: '7', scheduledBus: '12' });
     const { headline, warnings } = summary({ state: 'completed', statusEvent });
-    assert.equal(headline, 'On the bus since 7:43 AM');
+    assert.equal(headline, 'On another bus since 7:43 AM');
     assert.deepEqual(warnings, ['Bus 7 is not the scheduled bus (12).']);
+  });
+
+  test("a child on another bus is not given their own bus's delay", () => {
+    const statusEvent = scan('boarded', '07:43', { bus: '7', scheduledBus: '12' });
+    assert.equal(summary({ state: 'active', statusEvent, delayMinutes: 9 }).warnings.length, 1);
+  });
+
+  test('a wrong stop is in the headline', () => {
+    const statusEvent = scan('dropped_off', '15:41', { wrongStop: true });
+    assert.equal(summary({ statusEvent }).headline, 'Off at another stop at 3:41 PM');
+  });
+
+  test("the provider's reason follows a cancellation or a delay", () => {
+    const because = (type) => ({ type, facts: { note: 'Snow.' } });
+    const cancelled = summary({ state: 'cancelled', lastEvent: because('cancelled') });
+    assert.match(cancelled.detail, /will not come .* Snow\.$/);
+    const delayed = summary({ delayMinutes: 9, lastEvent: because('delayed') });
+    assert.deepEqual(delayed.warnings, ['Running 9 min late. Snow.']);
   });
 
   test('a change that has not been sent says what the bus still believes', () => {
@@ -103,6 +121,23 @@ describe('summarizeRide', () => {
       }),
       { seed: 3, numRuns: 1000 }
     );
+  });
+});
+
+describe('eventBesideStatus', () => {
+  const beside = (type, ride) =>
+    eventBesideStatus(rideOf({ lastEvent: { id: 'last', type }, state: 'active', ...ride }))?.type;
+  const statusEvent = scan('dropped_off', '08:05');
+
+  test('an alarm that a late scan resolved is not shown as the latest news', () => {
+    assert.equal(beside('drop_off_missing', { statusEvent }), undefined);
+    assert.equal(beside('route_completed', { statusEvent }), 'route_completed');
+  });
+
+  test('a bus is nearing the stop only while it is still to come', () => {
+    assert.equal(beside('approaching'), 'approaching');
+    assert.equal(beside('approaching', { state: 'cancelled' }), undefined);
+    assert.equal(beside('approaching', { statusEvent }), undefined);
   });
 });
 

@@ -35,8 +35,11 @@ export default {
       detail_dropoff:
         'No boarding recorded so far. Bus {{bus}}, scheduled for {{time}} at {{stop}}.',
     },
+    pastStop: stage('Bus has passed the stop', 'No scan is recorded so far on bus {{bus}}.'),
     onBoard: stage('On the bus since {{time}}', 'Boarded bus {{bus}}{{atPlace}}.'),
+    onWrongBus: stage('On another bus since {{time}}', 'Boarded bus {{bus}}{{atPlace}}.'),
     droppedOff: stage('Dropped off at {{time}}', 'Got off bus {{bus}}{{atPlace}}.'),
+    atWrongStop: stage('Off at another stop at {{time}}', 'Got off bus {{bus}}{{atPlace}}.'),
     boardingMissing: stage(
       'No boarding recorded',
       'Bus {{bus}}, as of {{time}}. The scan may have been missed.'
@@ -56,7 +59,7 @@ export default {
   },
   warning: {
     late: 'Running {{duration}} late.',
-    cancelled: 'This route was cancelled.',
+    cancelled: 'This ride was cancelled.',
     pendingSkip: 'Skip pending: not sent yet, so the bus still expects your child.',
     pendingUnskip: 'Change pending: not sent yet, so this ride still counts as skipped.',
   },

@@ -35,8 +35,11 @@ export default {
       detail_dropoff:
         'Aún no consta que haya subido. Autobús {{bus}}, programado a {{time}} en {{stop}}.',
     },
+    pastStop: stage('El autobús ya pasó', 'Por ahora no hay ningún escaneo en el autobús {{bus}}.'),
     onBoard: stage('A bordo desde {{time}}', 'Subió al autobús {{bus}}{{atPlace}}.'),
+    onWrongBus: stage('En otro autobús desde {{time}}', 'Subió al autobús {{bus}}{{atPlace}}.'),
     droppedOff: stage('Bajó a {{time}}', 'Bajó del autobús {{bus}}{{atPlace}}.'),
+    atWrongStop: stage('Bajó en otra parada a {{time}}', 'Bajó del autobús {{bus}}{{atPlace}}.'),
     boardingMissing: stage(
       'No consta que haya subido',
       'Autobús {{bus}}, a {{time}}. Puede que haya faltado el escaneo.'
@@ -62,7 +65,7 @@ export default {
   },
   warning: {
     late: 'Lleva {{duration}} de retraso.',
-    cancelled: 'Esta ruta se canceló.',
+    cancelled: 'Este viaje se canceló.',
     pendingSkip: 'Omisión pendiente: aún no se envió, así que el autobús todavía le espera.',
     pendingUnskip: 'Cambio pendiente: aún no se envió, así que el viaje sigue omitido.',
   },

@@ -9,6 +9,7 @@ import FreshnessNote from './components/FreshnessNote.js';
 import HomeChips from './components/HomeChips.js';
 import PermissionBanner from './components/PermissionBanner.js';
 import PinnedAlarm from './components/PinnedAlarm.js';
+import { useScrollToNew } from './useScrollToNew.js';
 import { formatDay } from '../../../rules/time.js';
 import { useNotificationTaps } from '../../navigation/useNotificationTaps.js';
 import { pinnedRidesAtom } from '../../state/atoms/alerts.js';
@@ -25,6 +26,7 @@ const HomeScreen = ({ navigation }) => {
   const today = useAtomValue(todayAtom);
   const pinnedRides = useAtomValue(pinnedRidesAtom);
   const failures = useAtomValue(failedDecisionsAtom);
+  const scrollRef = useScrollToNew([...pinnedRides, ...failures]);
   const refreshControl = usePullToRefresh();
   const { width, fontScale } = useWindowDimensions();
   const hasRoomForDate = width / fontScale > MIN_WIDTH_FOR_DATE;
@@ -33,6 +35,7 @@ const HomeScreen = ({ navigation }) => {
   return (
     <Screen
       scroll
+      scrollRef={scrollRef}
       title={
         hasRoomForDate
           ? `${t('common.today')} · ${formatDay(today, i18n.language)}`

@@ -1,13 +1,11 @@
 import PropTypes from 'prop-types';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from './AppText.js';
 import { colors, radius, space } from '../../styles/theme.js';
 
-/** One thing that happened, behind a coloured bar. A withdrawn one is struck through and says so. */
+/** One thing that happened, behind a coloured bar. `struck` says why it no longer holds. */
 const TimelineRow = ({ color, leading, title, detail, time, struck, children }) => {
-  const { t } = useTranslation();
   const strike = struck && styles.struck;
   return (
     <View style={styles.row}>
@@ -31,7 +29,7 @@ const TimelineRow = ({ color, leading, title, detail, time, struck, children }) 
         )}
         {struck && (
           <AppText variant="caption" tone="warning">
-            {t('common.withdrawn')}
+            {struck}
           </AppText>
         )}
         {children}
@@ -46,7 +44,7 @@ TimelineRow.propTypes = {
   title: PropTypes.string.isRequired,
   detail: PropTypes.string,
   time: PropTypes.string,
-  struck: PropTypes.bool,
+  struck: PropTypes.string,
   children: PropTypes.node,
 };
 

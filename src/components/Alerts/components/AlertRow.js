@@ -16,7 +16,7 @@ import AppText from '../../shared/AppText.js';
 import CardButton from '../../shared/CardButton';
 import IconButton from '../../shared/IconButton.js';
 import TimelineRow from '../../shared/TimelineRow.js';
-import { toneOfEvent } from '../../shared/eventLook.js';
+import { toneOfEvent, withdrawalKey } from '../../shared/eventLook.js';
 import { useOpenRide } from '../../shared/useOpenRide.js';
 import { useTimeFormat } from '../../shared/useTimeFormat.js';
 
@@ -38,9 +38,10 @@ const AlertRow = ({ alert }) => {
   const isUnread = !alert.readAt;
   const isLiveAlarm = isAlarm(alert) && !alert.voided;
   const isResolved = isLiveAlarm && STATUSES_THAT_RESOLVE[alert.type].includes(ride?.childStatus);
+  const withdrawal = alert.voided ? t(withdrawalKey(alert)) : null;
   const spoken = [
     isUnread && t('inbox.unread'),
-    alert.voided && t('common.withdrawn'),
+    withdrawal,
     `${title}, ${time}.`,
     body,
     isResolved && t('inbox.resolved'),
@@ -56,11 +57,11 @@ const AlertRow = ({ alert }) => {
     <View testID="alert" style={[styles.card, isUnread ? styles.unread : styles.read]}>
       <CardButton sentence={spoken.filter(Boolean).join(' ')} onPress={open} style={styles.row}>
         <TimelineRow
-          color={tones[toneOfEvent(alert)].color}
+          color={tones[isResolved ? 'neutral' : toneOfEvent(alert)].color}
           leading={<AlertAvatar alert={alert} />}
           title={title}
           detail={body}
-          struck={alert.voided}>
+          struck={withdrawal}>
           {isResolved && (
             <AppText variant="caption" tone="success">
               {t('inbox.resolved')}

@@ -30,6 +30,7 @@ const LeadRide = ({ child, ride }) => {
   const isActive = ride.state === 'active';
   const isAlarm = tone === 'danger';
   const { scheduledBus, wrongStop } = ride.statusEvent?.facts ?? {};
+  const isAboardCancelled = ride.state === 'cancelled' && ride.childStatus === 'on_board';
 
   return (
     <>
@@ -61,7 +62,7 @@ const LeadRide = ({ child, ride }) => {
         )}
       </CardButton>
       {isAlarm && !isPinned && <AlarmActions rideId={ride.id} style={styles.help} />}
-      {!isAlarm && Boolean(scheduledBus || wrongStop) && (
+      {!isAlarm && Boolean(scheduledBus || wrongStop || isAboardCancelled) && (
         <DispatchActions rideId={ride.id} style={styles.help} />
       )}
       {!isAlarm && eta?.unavailable && <EmergencyNotice style={styles.help} />}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { wordAlert } from '../../../../rules/alertWording.js';
+import { eventBesideStatus } from '../../../../rules/rideSummary.js';
 import { formatClock } from '../../../../rules/time.js';
 import { useAnnouncement } from '../../shared/useAnnouncement.js';
 import { useRideStatus } from '../../shared/useRideStatus.js';
@@ -11,7 +12,8 @@ export const useRideCard = (child, ride) => {
   const { t } = useTranslation();
   const { reader, day } = useTimeFormat();
   const status = useRideStatus(ride);
-  const { lastEvent, statusEvent, decision } = ride;
+  const { decision } = ride;
+  const lastEvent = eventBesideStatus(ride);
 
   const dayName = day(ride.date);
   const name = [t(`common.ride.${ride.direction}`), dayName !== t('common.today') && dayName]
@@ -22,7 +24,6 @@ export const useRideCard = (child, ride) => {
     isConfirmed && t(decision.syncState === 'pending' ? 'home.confirmPending' : 'home.confirmed');
   const latest =
     lastEvent &&
-    lastEvent.id !== statusEvent?.id &&
     t('home.latest', {
       event: wordAlert(lastEvent, reader).title,
       time: formatClock(lastEvent.at, reader),

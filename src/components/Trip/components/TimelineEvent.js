@@ -1,13 +1,15 @@
 import PropTypes from 'prop-types';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { wordAlert } from '../../../../rules/alertWording.js';
 import { tones } from '../../../styles/theme.js';
 import TimelineRow from '../../shared/TimelineRow.js';
-import { toneOfEvent } from '../../shared/eventLook.js';
+import { toneOfEvent, withdrawalKey } from '../../shared/eventLook.js';
 import { useTimeFormat } from '../../shared/useTimeFormat.js';
 
 const TimelineEvent = ({ event }) => {
+  const { t } = useTranslation();
   const { moment, reader } = useTimeFormat();
   const { title, body } = wordAlert(event, reader);
   return (
@@ -17,7 +19,7 @@ const TimelineEvent = ({ event }) => {
         title={title}
         detail={body.replace(`${title}. `, '')}
         time={moment(event.at)}
-        struck={event.voided}
+        struck={event.voided ? t(withdrawalKey(event)) : null}
       />
     </View>
   );
