@@ -5,6 +5,7 @@ export const BATCH_MAX_ITEMS = 5000;
 export const PROVIDER_ID_MAX_LENGTH = 64;
 export const NAME_MAX_LENGTH = 200;
 export const ROUTE_MAX_STOPS = 400;
+export const POLYLINE_MAX_LENGTH = 100_000;
 export const TRIP_MAX_RIDERS = 500;
 export const CODE_LENGTH = 6;
 export const CODE_RESEND_SECONDS = 60;

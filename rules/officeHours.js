@@ -1,9 +1,9 @@
-import { addDays, wallClock } from './time.js';
+import { addDays, wallClock, weekdayOf } from './time.js';
 
 const WEEKDAYS = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'];
 
 const periodsOn = (officeHours, date) =>
-  officeHours.filter(({ days }) => days.includes(WEEKDAYS[new Date(date).getUTCDay()]));
+  officeHours.filter(({ days }) => days.includes(WEEKDAYS[weekdayOf(date)]));
 
 // A period that ends at or before its start runs past midnight.
 const isOvernight = ({ from, to }) => to <= from;

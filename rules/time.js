@@ -42,6 +42,9 @@ export const addDays = (date, days) =>
 
 export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY;
 
+/** A date's day of the week, from 0 for Sunday. */
+export const weekdayOf = (date) => new Date(date).getUTCDay();
+
 /** `15:05` as "3:05 PM". */
 export const formatTime = (time, language) => {
   const [hour, minute] = time.split(':');

@@ -11,6 +11,9 @@ export const groupBy = (items, keyOf) => {
   return groups;
 };
 
+/** The groups alone, in the order of their first items. */
+export const groupsOf = (items, keyOf) => [...groupBy(items, keyOf).values()];
+
 /** The distinct values of one field, without the absent ones. */
 export const distinct = (items, key) =>
   [...new Set(items.map((item) => item[key]))].filter((value) => value != null);
@@ -21,3 +24,24 @@ export const chunk = (items, size) =>
   );
 
 export const pick = (object, keys) => Object.fromEntries(keys.map((key) => [key, object[key]]));
+
+/** The map's value for a key, made on first use. */
+export const entryOf = (map, key, create) => {
+  if (!map.has(key)) map.set(key, create());
+  return map.get(key);
+};
+
+/** Splits items, in order, into groups that weigh at most `limit`. A heavier item goes alone. */
+export const pack = (items, limit, weigh) => {
+  const groups = [];
+  let weight = Infinity;
+  for (const item of items) {
+    weight += weigh(item);
+    if (weight > limit) {
+      groups.push([]);
+      weight = weigh(item);
+    }
+    groups.at(-1).push(item);
+  }
+  return groups;
+};

@@ -3,7 +3,7 @@ import { DAY } from '../../rules/durations.js';
 import { distinct } from '../collections.js';
 import { readWithFacts } from '../db/rows.js';
 import { scheduledInstant } from '../instants.js';
-import { selectTrips, withPlans } from '../tracking/plans.js';
+import { loadPlannedTrips } from '../tracking/plans.js';
 import { missedStopIds, timePastStop } from '../tracking/stopVisits.js';
 
 const SCAN_HABIT_MS = 14 * DAY;
@@ -38,10 +38,7 @@ const findTripsDroppingOff = async (db, rides) => {
 /** What is known of each bus that these rides are on, by trip id. */
 export const loadBuses = async ({ db, now, tracks }, rides) => {
   const tripIds = [...distinct(rides, 'tripId'), ...distinct(rides, 'wrongTripId')];
-  const trips = await withPlans(
-    db,
-    await selectTrips(db).where('trips.id', 'in', tripIds).execute()
-  );
+  const trips = await loadPlannedTrips(db, tripIds);
   const latest = await tracks.latest(db, tripIds);
   const droppingOff = await findTripsDroppingOff(db, rides);
 

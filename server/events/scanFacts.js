@@ -1,4 +1,4 @@
-import { isSamePlace } from '../places.js';
+import { isSamePlace } from '../../rules/places.js';
 
 // "Lincoln Elementary" is the stop for "Lincoln Elementary School"; "Lincoln Ave" is not.
 const simplify = (name) =>

@@ -1,4 +1,4 @@
-import { count } from './names.js';
+import { count } from './count.js';
 import { CommandError } from '../cli/CommandError.js';
 import { plainText } from '../cli/plainText.js';
 

@@ -1,5 +1,4 @@
-import { pack } from './collections.js';
-import { distinct, groupBy, indexBy } from '../collections.js';
+import { distinct, groupBy, indexBy, pack } from '../collections.js';
 
 // Each call is one transaction, and alerts wait while it runs.
 const ROWS_A_CALL = 2000;

@@ -15,7 +15,3 @@ export const namesOverlap = (one, other) =>
 
 /** False for "Mom" or "Foster parent", which may mean somebody else tomorrow. */
 export const namesAPerson = (name) => wordsOf(name).some((word) => !ROLE_WORDS.test(word));
-
-/** `count(2, 'child', 'children')` is "2 children". */
-export const count = (amount, one, many = `${one}s`) =>
-  `${amount.toLocaleString('en-US')} ${amount === 1 ? one : many}`;

@@ -1,5 +1,5 @@
 import { indexBy } from '../collections.js';
-import { count } from './names.js';
+import { count } from './count.js';
 import { droppedRiders, endedGuardianships, endedRoutes } from './plan/losses.js';
 
 const OUTCOMES = ['added', 'changed', 'removed'];

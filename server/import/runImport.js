@@ -1,7 +1,7 @@
 import { setFlagsFromString } from 'node:v8';
 
 import { Findings } from './Findings.js';
-import { count } from './names.js';
+import { count } from './count.js';
 import { describeHeavyLoss } from './plan/losses.js';
 import { planImport } from './plan/planImport.js';
 import { progressOn } from './progress.js';
@@ -45,9 +45,9 @@ export const runImport = async (dir, options, { client, out }) => {
 
   const warning = `${heavyLoss} If the sheets are complete, add --allow-removals.`;
   if (changes.length === 0) print(['Nothing to change.']);
-  else if (options.dryRun)
+  else if (options.dryRun) {
     print([...(heavyLoss ? [warning] : []), 'Dry run: nothing was changed.']);
-  else if (heavyLoss) throw new CommandError(`${warning} Nothing was changed.`);
+  } else if (heavyLoss) throw new CommandError(`${warning} Nothing was changed.`);
   else {
     await sendPlan(plan, tools);
     print(['Imported.']);

@@ -1,14 +1,12 @@
 import { isMatch } from 'date-fns/isMatch';
 
-import { addDays, daysBetween } from '../../rules/time.js';
+import { addDays, daysBetween, weekdayOf } from '../../rules/time.js';
 import { CommandError } from '../cli/CommandError.js';
 
 const TERM_MAX_DAYS = 400;
 
-/** Days of the week are numbered as in `Date`: Monday is 1. */
+/** Monday to Friday, as `weekdayOf` numbers them. */
 export const SCHOOL_WEEKDAYS = [1, 2, 3, 4, 5];
-
-export const weekdayOf = (date) => new Date(date).getUTCDay();
 
 // Only year-first dates are taken: 01/02/2027 is January in Chicago and February in Leeds.
 const readDate = (option, text) => {
@@ -30,7 +28,8 @@ const readBreak = (text) => {
 
 /** The dates that `--from`, `--to` and `--except` describe. */
 export const readTerm = (options) => {
-  const [from, to] = [readDate('--from', options.from), readDate('--to', options.to)];
+  const from = readDate('--from', options.from);
+  const to = readDate('--to', options.to);
   const length = daysBetween(from, to) + 1;
   if (length < 1) throw new CommandError(`--to (${to}) is before --from (${from}).`);
   if (length > TERM_MAX_DAYS) {

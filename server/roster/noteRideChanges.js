@@ -1,5 +1,5 @@
+import { isSamePlace } from '../../rules/places.js';
 import { indexBy } from '../collections.js';
-import { isSamePlace } from '../places.js';
 
 const loadChanged = async (db, table, edits, field) => {
   const ids = new Set(edits.flatMap(({ changes }) => changes[field] ?? []));

@@ -1,7 +1,7 @@
 import { v7 as newId } from 'uuid';
 
-import { isSamePlace } from '../places.js';
 import { compareWithStored, differs, editedIds, requireUnique, saveChanged } from './ownRows.js';
+import { isSamePlace } from '../../rules/places.js';
 import { distinct, groupBy, indexBy } from '../collections.js';
 import { upsertRows } from '../db/rows.js';
 import { buildCourse } from '../eta/course.js';

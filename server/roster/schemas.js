@@ -1,4 +1,4 @@
-import { ROUTE_MAX_STOPS, TRIP_MAX_RIDERS } from '../../rules/limits.js';
+import { POLYLINE_MAX_LENGTH, ROUTE_MAX_STOPS, TRIP_MAX_RIDERS } from '../../rules/limits.js';
 import {
   batch,
   boolean,
@@ -35,7 +35,7 @@ const lists = {
   ),
   routes: batch(
     object(
-      { id, name, polyline: text(100_000), stops: list(stop, ROUTE_MAX_STOPS) },
+      { id, name, polyline: text(POLYLINE_MAX_LENGTH), stops: list(stop, ROUTE_MAX_STOPS) },
       { scans: oneOf(['auto', 'both', 'board', 'none']) }
     )
   ),

@@ -1,4 +1,4 @@
-import { selectTrips, withPlans } from './plans.js';
+import { loadPlannedTrips } from './plans.js';
 import { missedStopIds } from './stopVisits.js';
 
 /** Deletes these trips' positions, here and on every node. */
@@ -14,10 +14,7 @@ export const endTracking = async (tx, tripIds) => {
   const { db, tracks, now } = tx;
   const latest = await tracks.latest(db, tripIds);
   const tracked = tripIds.filter((id) => latest.get(id));
-  for (const trip of await withPlans(
-    db,
-    await selectTrips(db).where('trips.id', 'in', tracked).execute()
-  )) {
+  for (const trip of await loadPlannedTrips(db, tracked)) {
     const completedAt = Math.min(trip.heardAt, now());
     const missed = JSON.stringify(missedStopIds(trip.plan, latest.get(trip.id), completedAt));
     await db

@@ -1,6 +1,6 @@
-import { metresBetween } from '../places.js';
 import { recordVisits } from './stopVisits.js';
 import { HOUR, SECOND } from '../../rules/durations.js';
+import { metresBetween } from '../../rules/places.js';
 import { advance } from '../eta/progress.js';
 import { MAX_CLOCK_LEAD_MS } from '../events/acceptEvents.js';
 

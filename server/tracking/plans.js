@@ -58,3 +58,6 @@ export const withPlans = async (db, trips) => {
   for (const trip of trips) trip.plan = await planOf(db, trip);
   return trips;
 };
+
+export const loadPlannedTrips = async (db, tripIds) =>
+  withPlans(db, await selectTrips(db).where('trips.id', 'in', tripIds).execute());

@@ -1,10 +1,10 @@
 import { arrivalAt } from './arrival.js';
-import { selectTrips, withPlans } from './plans.js';
 import { positionFreshness } from '../../rules/positionAge.js';
 import { findVisibleRide } from '../access/guardianship.js';
 import { hasPassed } from '../eta/progress.js';
 import { toIso } from '../instants.js';
 import { Refusal } from '../refusals.js';
+import { loadPlannedTrips } from './plans.js';
 
 const REASONS = {
   not_active: 'The ride is not active.',
@@ -19,13 +19,11 @@ export const readEta = async ({ db, now, tracks }, parent, rideId) => {
   const { state, tripId, stopId } = await findVisibleRide(db, parent.id, rideId);
   if (state !== 'active') throw noEta('not_active');
   const track = (await tracks.latest(db, [tripId])).get(tripId);
-  if (!track || positionFreshness(track.fix.recordedAt, now()) === 'unavailable')
+  if (!track || positionFreshness(track.fix.recordedAt, now()) === 'unavailable') {
     throw noEta('no_position');
+  }
 
-  const [trip] = await withPlans(
-    db,
-    await selectTrips(db).where('trips.id', '=', tripId).execute()
-  );
+  const [trip] = await loadPlannedTrips(db, [tripId]);
   const { seconds, arrivesAt, refusal } = arrivalAt(trip, track, stopId);
   if (refusal) throw noEta(refusal, { passed: hasPassed(trip.plan, track.progress, stopId) });
   return { seconds, arrivesAt: toIso(arrivesAt), recordedAt: toIso(track.fix.recordedAt) };

@@ -1,4 +1,4 @@
-import { entryOf } from '../collections.js';
+import { entryOf } from '../../collections.js';
 
 const record = (counts, key, outcome, aspects) => {
   const entry = entryOf(counts, key, () => ({

@@ -1,4 +1,4 @@
-import { count } from '../names.js';
+import { count } from '../count.js';
 
 const SHARE_WITHOUT_ASKING = 0.1;
 // On a small roster one family's everyday change is already over a tenth.

@@ -1,7 +1,7 @@
 import { changesIn, differences } from './differences.js';
 import { tripId, wasImported } from './ids.js';
+import { weekdayOf } from '../../../rules/time.js';
 import { groupBy, indexBy } from '../../collections.js';
-import { weekdayOf } from '../term.js';
 
 const isOpen = (trip) => wasImported(trip) && trip.state === 'scheduled' && !trip.started;
 

@@ -1,6 +1,5 @@
 import { newGuardianId } from './ids.js';
-import { indexBy } from '../../collections.js';
-import { entryOf } from '../collections.js';
+import { entryOf, indexBy } from '../../collections.js';
 import { nameKey, namesAPerson, namesOverlap } from '../names.js';
 import { unpadded } from '../sheets/gatherFamilies.js';
 

@@ -5,8 +5,7 @@ import { planDay } from './planDay.js';
 import { planFamilies } from './planFamilies.js';
 import { planRoutes } from './planRoutes.js';
 import { RIDE_RANGE_MAX_DAYS } from '../../../rules/limits.js';
-import { groupBy } from '../../collections.js';
-import { pack } from '../collections.js';
+import { groupBy, pack } from '../../collections.js';
 
 const RIDES_A_READ = 10_000;
 

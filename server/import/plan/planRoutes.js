@@ -1,8 +1,7 @@
 import polyline from '@mapbox/polyline';
 
 import { idFromName, staffId } from './ids.js';
-import { groupBy, indexBy } from '../../collections.js';
-import { entryOf } from '../collections.js';
+import { entryOf, groupBy, indexBy } from '../../collections.js';
 import { nameKey } from '../names.js';
 
 // In this order, so that inserting, renumbering, moving or respelling a stop keeps its id.

@@ -3,16 +3,14 @@ import CheapRuler from 'cheap-ruler';
 import { getTimezoneOffset } from 'date-fns-tz';
 
 import { HOUR } from '../../../rules/durations.js';
+import { metresBetween } from '../../../rules/places.js';
 
 const SOUTHERNMOST_TOWN = -56;
-const ROUTE_REACH_KM = 200;
-const LINE_REACH_KM = 1;
+const ROUTE_REACH_METRES = 200_000;
+const LINE_REACH_METRES = 1000;
 const DEGREES_AN_HOUR = 15;
 const NEAR_ZONE_DEGREES = 30;
 const FAR_FROM_ZONE_DEGREES = 45;
-
-const kilometresApart = (one, other) =>
-  new CheapRuler(one.lat).distance([one.lng, one.lat], [other.lng, other.lat]);
 
 const swapped = ({ lat, lng }) => ({ lat: lng, lng: lat });
 
@@ -39,14 +37,15 @@ const reportSwapped = (stop) =>
 
 const middleOf = (stops) => {
   const median = (field) =>
-    stops.map((stop) => stop[field]).sort((one, other) => one - other)[stops.length >> 1];
+    stops.map((stop) => stop[field]).sort((one, other) => one - other)[
+      Math.floor(stops.length / 2)
+    ];
   return { lat: median('lat'), lng: median('lng') };
 };
 
-const checkDistance = (stop, kilometresFrom, reach, what) => {
-  const distance = kilometresFrom(stop);
-  if (distance <= reach) return;
-  if (kilometresFrom(swapped(stop)) <= reach) reportSwapped(stop);
+const checkDistance = (stop, metresFrom, reach, what) => {
+  if (metresFrom(stop) <= reach) return;
+  if (metresFrom(swapped(stop)) <= reach) reportSwapped(stop);
   else {
     const place = `${stop.lat}, ${stop.lng}`;
     stop.error('lat', `${place} is far from ${what}. Check lat and lng, and their signs.`);
@@ -55,7 +54,7 @@ const checkDistance = (stop, kilometresFrom, reach, what) => {
 
 const distanceFromLine = (encoded) => {
   const line = polyline.toGeoJSON(encoded).coordinates;
-  const ruler = new CheapRuler(line[0][1]);
+  const ruler = new CheapRuler(line[0][1], 'meters');
   return ({ lat, lng }) => ruler.distance([lng, lat], ruler.pointOnLine(line, [lng, lat]).point);
 };
 
@@ -75,8 +74,8 @@ export const checkPlaces = (route, timezone) => {
 
   const middle = middleOf(plausible);
   const measure = route.polyline
-    ? [distanceFromLine(route.polyline), LINE_REACH_KM, "the route's polyline"]
-    : [(stop) => kilometresApart(middle, stop), ROUTE_REACH_KM, "the route's other stops"];
+    ? [distanceFromLine(route.polyline), LINE_REACH_METRES, "the route's polyline"]
+    : [(stop) => metresBetween(middle, stop), ROUTE_REACH_METRES, "the route's other stops"];
   for (const stop of plausible) checkDistance(stop, ...measure);
 };
 

@@ -1,5 +1,5 @@
 import { GUARDIAN_FIELDS } from './layout.js';
-import { entryOf } from '../collections.js';
+import { entryOf } from '../../collections.js';
 import { nameKey, namesOverlap } from '../names.js';
 
 const SAME_ON_EVERY_ROW = ['firstName', 'school'];

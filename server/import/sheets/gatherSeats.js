@@ -1,7 +1,6 @@
 import { routeOfRow } from './gatherRoutes.js';
 import { TRIP_MAX_RIDERS } from '../../../rules/limits.js';
-import { distinct, groupBy } from '../../collections.js';
-import { entryOf } from '../collections.js';
+import { distinct, entryOf, groupBy } from '../../collections.js';
 import { nameKey } from '../names.js';
 import { SCHOOL_WEEKDAYS } from '../term.js';
 

@@ -9,9 +9,12 @@ import {
   readText,
 } from './cells.js';
 import { readDays, readTime } from './timeCells.js';
-import { NAME_MAX_LENGTH, PROVIDER_ID_MAX_LENGTH } from '../../../rules/limits.js';
+import {
+  NAME_MAX_LENGTH,
+  POLYLINE_MAX_LENGTH,
+  PROVIDER_ID_MAX_LENGTH,
+} from '../../../rules/limits.js';
 
-const POLYLINE_MAX_LENGTH = 100_000;
 const GUARDIAN_SUFFIXES = ['', ' 2', ' 3', ' 4'];
 
 const required = (title, read, ...aliases) => ({ title, read, aliases });

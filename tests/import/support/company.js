@@ -1,9 +1,8 @@
 import assert from 'node:assert/strict';
 
 import { rosterFolder } from './folder.js';
-import { addDays, dateIn } from '../../../rules/time.js';
+import { addDays, dateIn, weekdayOf } from '../../../rules/time.js';
 import { createProviderClient } from '../../../server/cli/providerClient.js';
-import { weekdayOf } from '../../../server/import/term.js';
 import { createProvider } from '../../../server/providers/createProvider.js';
 import { runCommand } from '../../cli/command.js';
 import { signIn } from '../../support/clients.js';
