@@ -22,19 +22,23 @@ const endOf = (ride, bus) => {
   return Math.min(bus.endedAt ?? Infinity, ...completions.map(endedAt));
 };
 
+const dueIf = (holdsNow) => (holdsNow ? 0 : Infinity);
+
+// Each gives, for every cause of its alarm, the instant from which that cause holds.
 const boardingCauses = (ride, bus, endsAt) => {
-  if (ride.decision === 'skipped' || ride.state === 'cancelled' || !bus.expectsScan.boarded)
+  if (ride.decision === 'skipped' || ride.state === 'cancelled' || !bus.expectsScan.boarded) {
     return {};
+  }
   const isLeftBehind = ride.direction === 'dropoff' && bus.isDroppingOff;
-  return { passed: bus.isWellPast(ride.stopId) || isLeftBehind ? 0 : Infinity, completed: endsAt };
+  return { passed: dueIf(bus.isWellPast(ride.stopId) || isLeftBehind), completed: endsAt };
 };
 
 const dropOffCauses = (ride, bus, endsAt) => {
   if (!bus.expectsScan.dropped_off) return {};
   const knownDelayMs = ride.wrongTripId ? 0 : (ride.delayMinutes ?? 0) * MINUTE;
   return {
-    passed: ride.direction === 'dropoff' && bus.isWellPast(ride.stopId) ? 0 : Infinity,
-    cancelled: bus.state === 'cancelled' ? 0 : Infinity,
+    passed: dueIf(ride.direction === 'dropoff' && bus.isWellPast(ride.stopId)),
+    cancelled: dueIf(bus.state === 'cancelled'),
     completed: endsAt,
     silent:
       endsAt === Infinity
@@ -50,8 +54,9 @@ const dropOffCauses = (ride, bus, endsAt) => {
 export const nextAlarm = (ride, bus) => {
   const { lastScan } = foldRide(ride.state, ride.events);
   const type = lastScan ? 'drop_off_missing' : 'boarding_missing';
-  if (lastScan?.type === 'dropped_off' || ride.events.some((event) => event.type === type))
+  if (lastScan?.type === 'dropped_off' || ride.events.some((event) => event.type === type)) {
     return null;
+  }
 
   const causes = (lastScan ? dropOffCauses : boardingCauses)(ride, bus, endOf(ride, bus));
   const dueAt = Math.min(...Object.values(causes));

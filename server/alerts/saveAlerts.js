@@ -68,13 +68,7 @@ export const saveAlerts = async (tx, alerts, earlierFrames = []) => {
     .filter(({ number }) => number !== null)
     .map(({ reader, facts, ...alert }) => ({ ...alert, facts: JSON.stringify(facts) }));
   await upsertRows(tx.db, 'alerts', rows, { update: ['voided'] });
-  await dropTexts(
-    tx,
-    'alertId',
-    distinct(
-      inOrder.filter(({ voided }) => voided),
-      'id'
-    )
-  );
+  const withdrawn = inOrder.filter(({ voided }) => voided);
+  await dropTexts(tx, 'alertId', distinct(withdrawn, 'id'));
   await queueTexts(tx, inOrder.filter(isTexted).map(toText));
 };

@@ -20,8 +20,9 @@ export class InboxWaiters {
   }
 
   wake(providerIds) {
-    for (const waiter of this.#waiting)
+    for (const waiter of this.#waiting) {
       if (providerIds.includes(waiter.providerId)) waiter.release();
+    }
   }
 
   close() {

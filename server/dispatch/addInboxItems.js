@@ -1,6 +1,5 @@
 import { groupBy } from '../collections.js';
 import { insertRows } from '../db/rows.js';
-import { rideForProvider } from '../rides/rideRows.js';
 
 /**
  * Adds to providers' inboxes. As with a parent's feed, the counter stays locked until commit, so a
@@ -27,24 +26,5 @@ export const addInboxItems = async (tx, items) => {
     }));
     await insertRows(tx.db, 'inboxItems', rows);
     tx.signal('inboxChanged', [providerId]);
-  }
-};
-
-/**
- * Before a person is removed with their inbox items, cuts loose those that the provider still needs:
- * that a parent's skip no longer stands, and a message that merely had a child's ride attached.
- */
-export const keepInboxItems = async (db, column, id) => {
-  const items = await db.selectFrom('inboxItems').selectAll().where(column, '=', id).execute();
-  for (const { providerId, seq, kind, data: json } of items) {
-    const data = JSON.parse(json);
-    const isChild = column === 'childId';
-    if (isChild ? kind !== 'message' : data.decision !== null) continue;
-    await db
-      .updateTable('inboxItems')
-      .set({ [column]: null, data: JSON.stringify({ ...data, ...(isChild && rideForProvider()) }) })
-      .where('providerId', '=', providerId)
-      .where('seq', '=', seq)
-      .execute();
   }
 };

@@ -1,6 +1,6 @@
 import { isAlarm } from '../../rules/eventTypes.js';
 import { dateIn } from '../../rules/time.js';
-import { distinct, groupBy, indexBy } from '../collections.js';
+import { distinct, groupBy, groupsOf, indexBy, pick } from '../collections.js';
 
 const loadParents = async (db, ids) =>
   indexBy(
@@ -43,7 +43,7 @@ const loadChildren = async (db, parentIds, today) => {
     .where('parentId', 'in', parentIds)
     .orderBy('scheduledTime')
     .execute();
-  const current = [...groupBy(rows, ({ parentId, id }) => parentId + id).values()].map(
+  const current = groupsOf(rows, ({ parentId, id }) => parentId + id).map(
     (rides) =>
       rides.find(({ state }) => state === 'active') ??
       rides.find(({ state }) => state === 'scheduled') ??
@@ -52,23 +52,30 @@ const loadChildren = async (db, parentIds, today) => {
   return groupBy(current, ({ parentId }) => parentId);
 };
 
-/** The missing scans among these exceptions that are missing still, as `type + tripId + childId`. */
+const caseKey = (type, tripId, childId) => `${type} ${tripId} ${childId}`;
+
+/** The `caseKey` of each ride that these exceptions may be about, by its status now. */
 const loadOpenCases = async (db, exceptions) => {
+  const dates = exceptions.map(({ data }) => data.date);
   const rides = await db
     .selectFrom('rides')
     .innerJoin('trips', 'trips.id', 'rides.tripId')
     .select(['childId', 'externalId', 'statusEvent'])
     .where('childId', 'in', distinct(exceptions, 'childId'))
-    .where(
-      'rides.date',
-      'in',
-      exceptions.map(({ data }) => data.date)
-    )
+    .where('rides.date', 'in', dates)
     .execute();
   return new Set(
-    rides.map((ride) => JSON.parse(ride.statusEvent)?.type + ride.externalId + ride.childId)
+    rides.map((ride) => caseKey(JSON.parse(ride.statusEvent)?.type, ride.externalId, ride.childId))
   );
 };
+
+const toGuardian = ({ externalId, displayName, phone }) => ({
+  id: externalId,
+  name: displayName,
+  phone,
+});
+
+const toChild = (row) => pick(row, ['id', 'firstName', 'routeName', 'vehicleNumber']);
 
 /**
  * Inbox items with whom to call. People are looked up as the item is read, so that it never holds
@@ -84,17 +91,11 @@ export const withContacts = async ({ db, now }, provider, items) => {
     distinct(ofKind('message'), 'parentId'),
     dateIn(now(), provider.timezone)
   );
-
   const openCases = await loadOpenCases(db, ofKind('exception'));
 
   const contactsOf = ({ kind, parentId, childId, data }) => {
     if (kind === 'exception') {
-      const toGuardian = ({ externalId, displayName, phone }) => ({
-        id: externalId,
-        name: displayName,
-        phone,
-      });
-      const resolved = isAlarm(data) && !openCases.has(data.type + data.tripId + childId);
+      const resolved = isAlarm(data) && !openCases.has(caseKey(data.type, data.tripId, childId));
       return { resolved, guardians: (guardians.get(childId) ?? []).map(toGuardian) };
     }
     const { externalId = null, displayName = null, phone = null } = parents.get(parentId) ?? {};
@@ -102,7 +103,7 @@ export const withContacts = async ({ db, now }, provider, items) => {
     if (kind === 'decision') return parent;
     return {
       ...parent,
-      children: (children.get(parentId) ?? []).map(({ parentId: _, state, ...child }) => child),
+      children: (children.get(parentId) ?? []).map(toChild),
     };
   };
   return items.map((item) => ({

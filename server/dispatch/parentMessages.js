@@ -1,5 +1,6 @@
 import { addInboxItems } from './addInboxItems.js';
 import {
+  idReused,
   markThreadRead,
   messageFrame,
   messageView,
@@ -34,11 +35,6 @@ export const listMessages = (context, parent, query) => {
   return readThread(context, parent, query);
 };
 
-export const requireSameBody = (stored, body) => {
-  if (stored.body !== body)
-    throw new Refusal(409, 'id_reused', 'id belongs to a different message.');
-};
-
 // A 503, not a 429: the phone keeps the message and sends it again.
 const slowAFlood = async ({ db, now }, parentId) => {
   const recent = await threadOf(db, parentId)
@@ -49,8 +45,9 @@ const slowAFlood = async ({ db, now }, parentId) => {
     .execute();
   if (recent.length < FREE_MESSAGES_A_MINUTE || now() - recent.at(-1).sentAt >= MINUTE) return;
   const wait = recent[0].sentAt + SLOWED_GAP_MS - now();
-  if (wait > 0)
+  if (wait > 0) {
     throw new Refusal(503, 'busy', 'Too many messages at once. Send it again shortly.', wait);
+  }
 };
 
 /** @returns {Promise<{message: object, isNew: boolean}>} */
@@ -63,7 +60,7 @@ export const sendToDispatch = (context, parent, { id, body, rideId = null }) => 
       .where('id', '=', id)
       .executeTakeFirst();
     if (stored) {
-      requireSameBody(stored, body);
+      if (stored.body !== body) throw idReused();
       return { message: messageView(stored), isNew: false };
     }
     const ride = rideId && (await findVisibleRide(tx.db, parent.id, rideId));

@@ -1,7 +1,6 @@
 import { v7 as newId } from 'uuid';
 
-import { requireSameBody } from './parentMessages.js';
-import { markThreadRead, messageFrame, messageView, requireMessaging } from './thread.js';
+import { idReused, markThreadRead, messageFrame, messageView, requireMessaging } from './thread.js';
 import { translator } from '../../rules/i18n.js';
 import { selectOwn } from '../db/rows.js';
 import { transact } from '../db/transact.js';
@@ -20,7 +19,7 @@ export const replyToParent = (context, provider, { id: externalId, parentId, bod
       .selectAll()
       .executeTakeFirst();
     if (stored) {
-      requireSameBody(stored, stored.parentId === parent.id ? body : null);
+      if (stored.parentId !== parent.id || stored.body !== body) throw idReused();
       return { message: asSent(stored), isNew: false };
     }
     await markThreadRead(tx, parent.id, 'parent');

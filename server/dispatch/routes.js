@@ -1,5 +1,6 @@
+import { listConversations } from './listConversations.js';
 import { listMessages, markRepliesRead, sendToDispatch } from './parentMessages.js';
-import { listConversations, readInbox } from './readInbox.js';
+import { readInbox } from './readInbox.js';
 import { markReadByDispatch, replyToParent } from './replies.js';
 import { messageSchema } from './thread.js';
 import { MESSAGE_MAX_LENGTH } from '../../rules/limits.js';

@@ -41,9 +41,12 @@ export const messageFrame = (message) => ({
 });
 
 export const requireMessaging = ({ messagingEnabled }) => {
-  if (!messagingEnabled)
+  if (!messagingEnabled) {
     throw new Refusal(403, 'messaging_disabled', 'The provider has messaging off.');
+  }
 };
+
+export const idReused = () => new Refusal(409, 'id_reused', 'id belongs to a different message.');
 
 /** A thread belongs to one parent: guardians of the same child never see each other's. */
 export const threadOf = (db, parentId) =>

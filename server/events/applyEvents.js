@@ -26,7 +26,7 @@ const loadRiders = async (db, entries) => {
 };
 
 /** Locks the trips that entries concern, and gives each entry its `withdrawn` event and `rideIds`. */
-const lockAndAim = async (db, provider, entries) => {
+const lockAndFindRides = async (db, provider, entries) => {
   const tripIds = entries.flatMap(({ trip, ride }) => [trip.id, ride?.tripId ?? trip.id]);
   const trips = indexBy(await lockTrips(db, tripIds), 'id');
   const withdrawn = await findWithdrawn(db, provider, entries);
@@ -56,7 +56,7 @@ const findRefusal = ({ trip, ride, withdrawn }, trips, rides) => {
 
 /** Stores resolved entries with all that follows from them. Gives each one's result, in order. */
 export const applyEvents = async (tx, provider, entries) => {
-  const trips = await lockAndAim(tx.db, provider, entries);
+  const trips = await lockAndFindRides(tx.db, provider, entries);
   const journal = await RideJournal.open(
     tx,
     entries.flatMap(({ rideIds }) => rideIds)
@@ -79,11 +79,10 @@ export const applyEvents = async (tx, provider, entries) => {
   }
   await journal.save();
   await updateTrips(tx, provider, { trips, entries: fresh, checkAt });
-  return entries.map(
-    (entry, index) =>
-      refusals[index] ?? {
-        status: fresh.includes(entry) ? 'accepted' : 'duplicate',
-        message: entry.remark,
-      }
-  );
+
+  const resultOf = (entry) => ({
+    status: fresh.includes(entry) ? 'accepted' : 'duplicate',
+    message: entry.remark,
+  });
+  return entries.map((entry, index) => refusals[index] ?? resultOf(entry));
 };

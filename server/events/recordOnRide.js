@@ -8,6 +8,9 @@ import { changesState, foldRide } from '../../rules/rideStatus.js';
 const LATE_AFTER_MS = 5 * MINUTE;
 const ALERTING_DELAY_MINUTES = 5;
 
+/** Marks an event that the server posts for a tracker. A symbol, so that no request can carry it. */
+export const BY_TRACKER = Symbol('by tracker');
+
 const toEvent = ({ posted, type, at, receivedAt }) => {
   const delayMinutes = type === 'delayed' ? Math.max(0, posted.delayMinutes) : null;
   return {
@@ -26,9 +29,6 @@ const toEvent = ({ posted, type, at, receivedAt }) => {
     },
   };
 };
-
-/** Marks an event that the server posts for a tracker. A symbol, so that no request can carry it. */
-export const BY_TRACKER = Symbol('by tracker');
 
 const isNews = (ride, event) => {
   if (event.type === 'delayed' && event.delayMinutes < ALERTING_DELAY_MINUTES) return false;

@@ -1,31 +1,36 @@
 import { findLogged, isCorrection } from './eventLog.js';
 import { isScan } from '../../rules/eventTypes.js';
-import { distinct, groupBy, indexBy } from '../collections.js';
+import { distinct, groupBy } from '../collections.js';
 
 export const rejected = (reason, message) => ({ status: 'rejected', reason, message });
 
-const loadTrips = async (db, provider, posted) => {
-  const trips = db
+const selectTrips = (db, provider) =>
+  db
     .selectFrom('trips')
     .select(['trips.id', 'trips.externalId', 'routeId', 'date', 'direction', 'vehicleNumber'])
     .where('trips.providerId', '=', provider.id);
-  const byId = indexBy(
-    await trips.where('trips.externalId', 'in', distinct(posted, 'tripId')).execute(),
-    'externalId'
-  );
-  const byRoute = posted.filter(({ tripId }) => !tripId);
-  const onRoutes =
-    byRoute.length === 0
-      ? []
-      : await trips
-          .innerJoin('routes', 'routes.id', 'trips.routeId')
-          .select('routes.externalId as route')
-          .where('routes.externalId', 'in', distinct(byRoute, 'routeId'))
-          .where('date', 'in', distinct(byRoute, 'date'))
-          .execute();
+
+const loadTripsOnRoutes = async (db, provider, posted) => {
+  if (posted.length === 0) return [];
+  return selectTrips(db, provider)
+    .innerJoin('routes', 'routes.id', 'trips.routeId')
+    .select('routes.externalId as route')
+    .where('routes.externalId', 'in', distinct(posted, 'routeId'))
+    .where('date', 'in', distinct(posted, 'date'))
+    .execute();
+};
+
+/** Makes a function that gives the trips a posted event names, by id or by route and date. */
+const loadTripFinder = async (db, provider, posted) => {
+  const named = await selectTrips(db, provider)
+    .where('trips.externalId', 'in', distinct(posted, 'tripId'))
+    .execute();
+  const withoutTripId = posted.filter(({ tripId }) => !tripId);
+  const onRoutes = await loadTripsOnRoutes(db, provider, withoutTripId);
+  const byId = groupBy(named, ({ externalId }) => externalId);
   const byDay = groupBy(onRoutes, ({ date, route }) => date + route);
   return ({ tripId, routeId, date }) =>
-    tripId ? [byId.get(tripId) ?? []].flat() : (byDay.get(date + routeId) ?? []);
+    (tripId ? byId.get(tripId) : byDay.get(date + routeId)) ?? [];
 };
 
 /** Each named child's rides on these dates; a child with none still has one empty row. */
@@ -75,6 +80,7 @@ const findRide = (entry, rides) => {
   return alike.find(({ state }) => state !== 'cancelled') ?? alike[0];
 };
 
+/** Gives an entry its `ride` and `stop`. Returns its rejection, if it has one. */
 const locate = (entry, { childRides, stops }) => {
   const { childId, stopId } = entry.posted;
   if (!childId || isCorrection(entry)) return undefined;
@@ -93,7 +99,7 @@ const locate = (entry, { childRides, stops }) => {
 /** Gives each entry its `trip`, and its `ride` and `stop` where it names them, or else a `result`. */
 export const resolveEvents = async (db, provider, entries) => {
   const posted = entries.map((entry) => entry.posted);
-  const tripsNamedBy = await loadTrips(db, provider, posted);
+  const tripsNamedBy = await loadTripFinder(db, provider, posted);
   for (const entry of entries) {
     const trips = tripsNamedBy(entry.posted);
     if (trips.length === 1) [entry.trip] = trips;

@@ -31,14 +31,16 @@ const reportExceptions = (journal, ride, scan, scans) => {
 // Every scan starts as a repeat. So when the first of two taps is withdrawn, the second takes over.
 const announceScans = (journal, ride) => {
   const scans = ride.events.filter((event) => isScan(event) && !event.voided).sort(byOccurrence);
-  return scans.filter((scan, index) => {
-    if (isAnnounced(scan) || isDoubleTap(scans, index)) return false;
+  const announced = [];
+  for (const [index, scan] of scans.entries()) {
+    if (isAnnounced(scan) || isDoubleTap(scans, index)) continue;
     const { repeat, ...facts } = scan.facts;
     journal.changeEvent(scan, { facts });
     journal.alert(ride, scan);
     reportExceptions(journal, ride, scan, scans);
-    return true;
-  });
+    announced.push(scan);
+  }
+  return announced;
 };
 
 const aboutScan = ({ type, at, facts }) => ({ scanType: type, scanAt: toIso(at), bus: facts.bus });
@@ -63,9 +65,11 @@ export const settleScans = (journal, ride, withdrawals, statusBefore) => {
     journal.alert(ride, event, { guardians });
   }
 
+  // An alarmed guardian who gets the resolving scan's own alert needs no second one.
   for (const scan of announceScans(journal, ride)) {
     const resolves = scan.type === lastScan.type || statusBefore?.type === 'boarding_missing';
-    if (resolves) for (const guardian of journal.alertedOf(ride, scan)) alarmed.delete(guardian);
+    if (!resolves) continue;
+    for (const guardian of journal.alertedOf(ride, scan)) alarmed.delete(guardian);
   }
   if (lastScan && alarmed.size > 0) {
     const event = journal.addEvent(ride, {

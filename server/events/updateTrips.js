@@ -5,7 +5,7 @@ import { HOUR } from '../../rules/durations.js';
 import { isScan } from '../../rules/eventTypes.js';
 import { isOver, stateAfter } from '../../rules/rideStatus.js';
 import { endedAt } from '../alerts/missingScans.js';
-import { distinct, groupBy } from '../collections.js';
+import { distinct, groupBy, groupsOf } from '../collections.js';
 import { requestChecks } from '../rides/checks.js';
 import { endTracking } from '../tracking/endTracking.js';
 
@@ -32,7 +32,7 @@ const afterEvent = (trip, entry) => {
 /** Notes when routes last reported each kind of scan. Gives the trips for which that may be news. */
 const stampRoutes = async ({ db }, scans) => {
   const tripIds = [];
-  for (const same of groupBy(scans, ({ type, trip }) => type + trip.routeId).values()) {
+  for (const same of groupsOf(scans, ({ type, trip }) => type + trip.routeId)) {
     const [{ type, trip }] = same;
     const column = SCAN_STAMPS[type];
     const at = Math.max(...distinct(same, 'at'));
@@ -60,16 +60,16 @@ export const updateTrips = async (tx, provider, { trips, entries, checkAt }) => 
   }
   if (moved.length > 0) tx.signal('tripsChanged', [provider.id]);
 
-  const check = (ids, condition) => ids.length > 0 && requestChecks(tx, condition, checkAt);
   const ended = distinct(moved.filter(isOver), 'id');
   await endTracking(tx, ended);
-  await check(ended, (eb) => eb('wrongTripId', 'in', ended));
+  if (ended.length > 0) await requestChecks(tx, (eb) => eb('wrongTripId', 'in', ended), checkAt);
 
   const scanning = await stampRoutes(tx, entries.filter(isScan));
-  await check(scanning, (eb) => eb('tripId', 'in', scanning));
+  if (scanning.length > 0) await requestChecks(tx, (eb) => eb('tripId', 'in', scanning), checkAt);
 
   const droppingOff = entries
     .filter(({ type, trip }) => type === 'dropped_off' && trip.direction === 'dropoff')
     .map(({ trip }) => trip.id);
-  await check(droppingOff, (eb) => eb('tripId', 'in', droppingOff).and('statusEvent', 'is', null));
+  const isUnscanned = (eb) => eb('tripId', 'in', droppingOff).and('statusEvent', 'is', null);
+  if (droppingOff.length > 0) await requestChecks(tx, isUnscanned, checkAt);
 };

@@ -1,4 +1,4 @@
-import { distinct, groupBy, indexBy, pack } from '../collections.js';
+import { distinct, groupsOf, indexBy, pack } from '../collections.js';
 
 // Each call is one transaction, and alerts wait while it runs.
 const ROWS_A_CALL = 2000;
@@ -21,8 +21,8 @@ const listCalls = (list, items) =>
 const inSendingOrder = (steps) => {
   const isNews = (step) => step.some(({ announces }) => announces);
   const rest = steps.filter((step) => !isNews(step));
-  const ofRoute = groupBy(rest, ([{ routeId }]) => routeId);
-  return [...steps.filter(isNews), ...[...ofRoute.values()].flat()];
+  const byRoute = groupsOf(rest, ([{ routeId }]) => routeId);
+  return [...steps.filter(isNews), ...byRoute.flat()];
 };
 
 /** A route goes with its first trip, so that one alert has both a moved stop and its new time. */

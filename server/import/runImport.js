@@ -44,11 +44,13 @@ export const runImport = async (dir, options, { client, out }) => {
   ]);
 
   const warning = `${heavyLoss} If the sheets are complete, add --allow-removals.`;
-  if (changes.length === 0) print(['Nothing to change.']);
-  else if (options.dryRun) {
-    print([...(heavyLoss ? [warning] : []), 'Dry run: nothing was changed.']);
-  } else if (heavyLoss) throw new CommandError(`${warning} Nothing was changed.`);
-  else {
+  if (changes.length === 0) {
+    print(['Nothing to change.']);
+  } else if (options.dryRun) {
+    if (heavyLoss) print([warning]);
+    print(['Dry run: nothing was changed.']);
+  } else {
+    if (heavyLoss) throw new CommandError(`${warning} Nothing was changed.`);
     await sendPlan(plan, tools);
     print(['Imported.']);
   }

@@ -10,7 +10,8 @@ export const createProvider = async (db, { name, timezone }) => {
       `The timezone "${timezone}" is not an IANA time zone, such as America/Chicago.`
     );
   }
-  const [id, apiKey] = [newId(), newToken()];
+  const id = newId();
+  const apiKey = newToken();
   await db.transaction().execute(async (trx) => {
     await trx
       .insertInto('providers')

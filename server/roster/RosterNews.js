@@ -11,6 +11,13 @@ import { askToRefresh } from '../feed/append.js';
 const byTime = (a, b) =>
   `${a.date} ${a.scheduledTime}`.localeCompare(`${b.date} ${b.scheduledTime}`);
 
+/** One call may change a ride twice: through its stop's place, and through its trip. */
+const factsOfFirst = (rideChanges) => {
+  const noted = rideChanges.filter(({ id }) => id === rideChanges[0].id).map(({ facts }) => facts);
+  const changes = Object.assign({}, ...noted.map((facts) => facts.changes));
+  return Object.assign({}, ...noted, { changes });
+};
+
 /** Gathers what one roster call changes, to tell each parent once at its end. */
 export class RosterNews {
   #tx;
@@ -95,13 +102,7 @@ export class RosterNews {
       const ridesChanged = Object.hasOwn(totals, externalId)
         ? totals[externalId]
         : distinct(own, 'id').length;
-      const ofFirst = own.filter((change) => change.id === own[0].id).map(({ facts }) => facts);
-      const changes = Object.assign({}, ...ofFirst.map((facts) => facts.changes));
-      return {
-        ...own[0],
-        childName: firstName,
-        facts: { ...Object.assign({}, ...ofFirst), changes, ridesChanged },
-      };
+      return { ...own[0], childName: firstName, facts: { ...factsOfFirst(own), ridesChanged } };
     });
   }
 

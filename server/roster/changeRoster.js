@@ -7,11 +7,9 @@ import { saveRoutes } from './saveRoutes.js';
 import { saveStaff } from './saveStaff.js';
 import { lockTrips, saveTrips } from './saveTrips.js';
 import { ROSTER_LISTS } from './schemas.js';
-import { resetSignIn } from '../auth/codes.js';
-import { endSessions } from '../auth/sessions.js';
 import { lockRows } from '../db/rows.js';
 import { transact } from '../db/transact.js';
-import { keepInboxItems } from '../dispatch/addInboxItems.js';
+import { keepInboxItems } from '../dispatch/keepInboxItems.js';
 import { required } from '../refusals.js';
 
 /** All or nothing, and one at a time for a provider. Parents are told at the end. */
@@ -31,8 +29,9 @@ export const saveRoster = async (context, provider, roster) => {
     if (roster.children) await saveChildren(tx, provider, roster, news);
     if (roster.staff) await saveStaff(tx, provider, roster, news);
     if (roster.routes) await saveRoutes(tx, provider, roster, news);
-    if (roster.trips || roster.removeTrips)
+    if (roster.trips || roster.removeTrips) {
       await saveTrips(tx, provider, { ...roster, locked }, news);
+    }
   };
   await changeRoster(context, provider, saveAll, roster);
   return Object.fromEntries(ROSTER_LISTS.map((list) => [list, roster[list]?.length ?? 0]));
@@ -61,11 +60,3 @@ export const removePerson = (context, provider, table, externalId) =>
     await tx.db.deleteFrom(table).where('id', '=', id).execute();
     if (table === 'parents') tx.signal('accessChanged', [id]);
   });
-
-const forParent = (act) => (context, provider, externalId) =>
-  transact(context, async (tx) =>
-    act(tx, [(await lockOwn(tx, 'parents', provider, externalId)).id])
-  );
-
-export const endParentSessions = forParent(endSessions);
-export const clearCodeLock = forParent(({ db }, parentIds) => resetSignIn(db, parentIds));

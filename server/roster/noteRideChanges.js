@@ -3,14 +3,12 @@ import { indexBy } from '../collections.js';
 
 const loadChanged = async (db, table, edits, field) => {
   const ids = new Set(edits.flatMap(({ changes }) => changes[field] ?? []));
-  return indexBy(
-    await db
-      .selectFrom(table)
-      .selectAll()
-      .where('id', 'in', [...ids])
-      .execute(),
-    'id'
-  );
+  const rows = await db
+    .selectFrom(table)
+    .selectAll()
+    .where('id', 'in', [...ids])
+    .execute();
+  return indexBy(rows, 'id');
 };
 
 /** What a parent would want to hear has changed, as `{field: [from, to]}`; stops and drivers by id. */

@@ -65,6 +65,8 @@ export const saveChanged = async (db, table, compared, whenNew = {}) => {
   await upsertRows(db, table, rows, { update: Object.keys(changed[0].columns) });
 };
 
+export const idsOf = (compared) => compared.map(({ row }) => row.id);
+
 /** The ids of the compared items that existed and changed. */
 export const editedIds = (compared) =>
-  compared.filter(({ stored, isChanged }) => stored && isChanged).map(({ row }) => row.id);
+  idsOf(compared.filter(({ stored, isChanged }) => stored && isChanged));

@@ -1,10 +1,10 @@
-import { groupBy } from '../collections.js';
+import { groupBy, groupsOf } from '../collections.js';
 import { checkDateRange } from '../rides/readRides.js';
 
 const withoutNulls = (row) =>
   Object.fromEntries(Object.entries(row).filter(([, value]) => value !== null));
 
-const ownRows = (db, provider, table, columns) =>
+const selectListed = (db, provider, table, columns) =>
   db
     .selectFrom(table)
     .select([`${table}.externalId as id`, ...columns])
@@ -12,7 +12,7 @@ const ownRows = (db, provider, table, columns) =>
     .orderBy(`${table}.id`);
 
 const readChildren = async (db, provider) => {
-  const rows = await ownRows(db, provider, 'children', [
+  const rows = await selectListed(db, provider, 'children', [
     'firstName',
     'schoolName',
     'parents.externalId as parentId',
@@ -21,10 +21,19 @@ const readChildren = async (db, provider) => {
     .leftJoin('parents', 'parents.id', 'guardianships.parentId')
     .orderBy('parents.id')
     .execute();
-  return [...groupBy(rows, ({ id }) => id).values()].map((same) => ({
+  return groupsOf(rows, ({ id }) => id).map((same) => ({
     ...same[0],
     parentIds: same.flatMap(({ parentId }) => parentId ?? []),
   }));
+};
+
+const readStaff = async (db, provider) => {
+  const staff = await selectListed(db, provider, 'staff', [
+    'role',
+    'firstName',
+    'photoUrl',
+  ]).execute();
+  return staff.map(withoutNulls);
 };
 
 const readStops = (db, provider) =>
@@ -50,13 +59,17 @@ const readRoutes = async (db, provider, stops) => {
     stops.filter(({ retired }) => !retired),
     ({ route }) => route
   );
-  const routes = await ownRows(db, provider, 'routes', ['name', 'polyline', 'scans']).execute();
+  const routes = await selectListed(db, provider, 'routes', [
+    'name',
+    'polyline',
+    'scans',
+  ]).execute();
   return routes.map((route) => ({ ...route, stops: stopsOf.get(route.id) ?? [] }));
 };
 
 const readTrips = async (db, provider, { from, to }, stops) => {
   const inRange = (columns) =>
-    ownRows(db, provider, 'trips', columns)
+    selectListed(db, provider, 'trips', columns)
       .where('trips.date', '>=', from)
       .where('trips.date', '<=', to);
   const trips = await inRange([
@@ -104,11 +117,9 @@ export const readRoster = async ({ db }, provider, { only, ...range }) => {
   const trips = hasRange ? await readTrips(db, provider, range, stops) : [];
   if (only === 'trips') return { parents: [], children: [], staff: [], routes: [], trips };
   return {
-    parents: await ownRows(db, provider, 'parents', ['phone', 'displayName']).execute(),
+    parents: await selectListed(db, provider, 'parents', ['phone', 'displayName']).execute(),
     children: await readChildren(db, provider),
-    staff: (await ownRows(db, provider, 'staff', ['role', 'firstName', 'photoUrl']).execute()).map(
-      withoutNulls
-    ),
+    staff: await readStaff(db, provider),
     routes: await readRoutes(db, provider, stops),
     trips,
   };

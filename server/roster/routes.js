@@ -1,10 +1,5 @@
-import {
-  clearCodeLock,
-  endParentSessions,
-  removePerson,
-  removeTrip,
-  saveRoster,
-} from './changeRoster.js';
+import { removePerson, removeTrip, saveRoster } from './changeRoster.js';
+import { clearCodeLock, endParentSessions } from './parentSignIn.js';
 import { readRoster } from './readRoster.js';
 import { rosterChangeSchema, rosterCountsSchema, rosterSchema } from './schemas.js';
 import { date, object, oneOf } from '../http/schemas.js';

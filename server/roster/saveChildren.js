@@ -1,5 +1,5 @@
 import { endGuardianships } from './endGuardianships.js';
-import { compareWithStored, editedIds, loadFinder, saveChanged } from './ownRows.js';
+import { compareWithStored, editedIds, idsOf, loadFinder, saveChanged } from './ownRows.js';
 import { distinct } from '../collections.js';
 import { insertRows } from '../db/rows.js';
 
@@ -38,11 +38,7 @@ export const saveChildren = async (tx, provider, { children }, news) => {
     await db
       .selectFrom('guardianships')
       .selectAll()
-      .where(
-        'childId',
-        'in',
-        compared.map(({ row }) => row.id)
-      )
+      .where('childId', 'in', idsOf(compared))
       .execute()
   );
   const added = without(wanted, stored);

@@ -13,12 +13,8 @@ const requireFreePhones = async (db, compared) => {
     .select(['id', 'phone'])
     .where('phone', 'in', distinct(rows, 'phone'))
     .execute();
-  const taken = new Set(
-    distinct(
-      holders.filter(({ id }) => !ownIds.has(id)),
-      'phone'
-    )
-  );
+  const others = holders.filter(({ id }) => !ownIds.has(id));
+  const taken = new Set(distinct(others, 'phone'));
   for (const { externalId, phone } of rows) {
     if (taken.has(phone)) {
       const message = `The phone of parent "${externalId}" belongs to another parent, of this provider or another. A number can serve only one.`;

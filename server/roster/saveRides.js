@@ -2,7 +2,7 @@ import { v7 as newId } from 'uuid';
 
 import { matchRides } from './matchRides.js';
 import { noteRideChanges } from './noteRideChanges.js';
-import { differs } from './ownRows.js';
+import { differs, idsOf } from './ownRows.js';
 import { changesState } from '../../rules/rideStatus.js';
 import { distinct, indexBy } from '../collections.js';
 import { upsertRows } from '../db/rows.js';
@@ -25,8 +25,8 @@ const toRow = ({ before, after }, now) => {
   const { trip, childId, stopId, scheduledTime } = after;
   const state = before?.tripId === trip.id ? before.state : trip.state;
   const isEdited = !before || differs(before, { tripId: trip.id, stopId, scheduledTime });
-  const checkAt =
-    isEdited && (state === 'active' || before?.statusEvent) ? now : (before?.checkAt ?? null);
+  const isUnderWay = state === 'active' || before?.statusEvent;
+  const checkAt = isEdited && isUnderWay ? now : (before?.checkAt ?? null);
   return {
     id: before?.id ?? newId(),
     tripId: trip.id,
@@ -68,9 +68,6 @@ export const saveRides = async (tx, storedTrips, wanted, news) => {
   for (const ride of removed) news.rideChanged({ ...ride.trip, ...ride }, { removed: true });
   const kept = results.filter(({ before }) => before);
   const moved = kept.filter(({ before, row }) => before.tripId !== row.tripId && before.lastEvent);
-  await withdrawOldBusEvents(
-    tx,
-    moved.map(({ row }) => row.id)
-  );
+  await withdrawOldBusEvents(tx, idsOf(moved));
   await noteRideChanges(db, kept, news);
 };

@@ -1,12 +1,21 @@
 import { v7 as newId } from 'uuid';
 
-import { compareWithStored, differs, editedIds, requireUnique, saveChanged } from './ownRows.js';
+import {
+  compareWithStored,
+  differs,
+  editedIds,
+  idsOf,
+  requireUnique,
+  saveChanged,
+} from './ownRows.js';
 import { isSamePlace } from '../../rules/places.js';
 import { distinct, groupBy, indexBy } from '../collections.js';
 import { upsertRows } from '../db/rows.js';
 import { buildCourse } from '../eta/course.js';
 import { invalid } from '../refusals.js';
 import { erasePositions } from '../tracking/endTracking.js';
+
+const STOP_COLUMNS = ['name', 'lat', 'lng', 'sequence', 'retired'];
 
 const checkRoute = ({ polyline, stops }, index) => {
   for (const key of ['id', 'sequence']) requireUnique(stops, key, `routes.${index}.stops`);
@@ -39,6 +48,9 @@ const changedStops = ({ item, row: route }, storedStops) => {
   return [...listed, ...dropped.map((stored) => ({ stored, row: { ...stored, retired: 1 } }))];
 };
 
+const isOnlyRenamed = ({ stored, row }) =>
+  stored && !differs(stored, { ...row, name: stored.name });
+
 const hasMoved = ({ stored, row }) => stored && !isSamePlace(stored, row);
 
 const noteMovedStops = async (db, moved, news) => {
@@ -54,6 +66,18 @@ const noteMovedStops = async (db, moved, news) => {
     .execute();
   const names = new Map(moved.map(({ stored, row }) => [row.id, [stored.name, row.name]]));
   for (const ride of rides) news.rideChanged(ride, { changes: { stop: names.get(ride.stopId) } });
+};
+
+// Progress along the old line means nothing on the new one.
+const restartTracking = async (tx, provider, routeIds) => {
+  const running = await tx.db
+    .selectFrom('trips')
+    .select('id')
+    .where('activeSince', 'is not', null)
+    .where('routeId', 'in', routeIds)
+    .execute();
+  await erasePositions(tx, distinct(running, 'id'));
+  if (running.length > 0) tx.signal('tripsChanged', [provider.id]);
 };
 
 export const saveRoutes = async (tx, provider, { routes }, news) => {
@@ -74,11 +98,7 @@ export const saveRoutes = async (tx, provider, { routes }, news) => {
   const stored = await db
     .selectFrom('stops')
     .selectAll()
-    .where(
-      'routeId',
-      'in',
-      compared.map(({ row }) => row.id)
-    )
+    .where('routeId', 'in', idsOf(compared))
     .execute();
   const storedStops = groupBy(stored, ({ routeId }) => routeId);
 
@@ -88,32 +108,18 @@ export const saveRoutes = async (tx, provider, { routes }, news) => {
     const own = changedStops(route, storedStops.get(route.row.id) ?? []);
     stops.push(...own);
     route.isChanged ||= own.length > 0;
-    const isRenameOnly = (stop) =>
-      stop.stored && !differs(stop.stored, { ...stop.row, name: stop.stored.name });
-    if (route.stored?.polyline === route.row.polyline && own.every(isRenameOnly)) continue;
+    if (route.stored?.polyline === route.row.polyline && own.every(isOnlyRenamed)) continue;
     // Never one that a rolled-back call may have used: geometry is cached under it.
     route.row.revision = Math.max(route.row.revision + 1, tx.now());
     reshaped.push(route.row.id);
   }
   await saveChanged(db, 'routes', compared);
-  await upsertRows(
-    db,
-    'stops',
-    stops.map(({ row }) => row),
-    { update: ['name', 'lat', 'lng', 'sequence', 'retired'] }
-  );
+  const stopRows = stops.map(({ row }) => row);
+  await upsertRows(db, 'stops', stopRows, { update: STOP_COLUMNS });
 
   const edited = editedIds(compared);
   if (edited.length === 0) return;
   await news.refreshRiders((eb) => eb('routeId', 'in', edited));
   await noteMovedStops(db, stops.filter(hasMoved), news);
-  // Progress along the old line means nothing on the new one.
-  const running = await db
-    .selectFrom('trips')
-    .select('id')
-    .where('activeSince', 'is not', null)
-    .where('routeId', 'in', reshaped)
-    .execute();
-  await erasePositions(tx, distinct(running, 'id'));
-  if (running.length > 0) tx.signal('tripsChanged', [provider.id]);
+  await restartTracking(tx, provider, reshaped);
 };

@@ -1,4 +1,4 @@
-import { pairWithStored, saveChanged } from './ownRows.js';
+import { idsOf, pairWithStored, saveChanged } from './ownRows.js';
 import { resolveTrips } from './resolveTrips.js';
 import { saveRides } from './saveRides.js';
 import { distinct } from '../collections.js';
@@ -6,7 +6,7 @@ import { selectOwn } from '../db/rows.js';
 import { Refusal, invalid } from '../refusals.js';
 import { erasePositions } from '../tracking/endTracking.js';
 
-/** Locks trips. A rider's scan counts as a start: the trip's own may never have been reported. */
+/** A rider's scan counts as a start: the trip's own may never have been reported. */
 export const lockTrips = async (db, provider, { trips = [], removeTrips = [] }) => {
   const locked = await selectOwn(db, 'trips', provider.id, [
     ...distinct(trips, 'id'),
@@ -38,8 +38,9 @@ const checkChanges = (compared, removed) => {
   for (const { stored, row } of compared) {
     const isAnotherJourney =
       stored && (stored.date !== row.date || stored.direction !== row.direction);
-    if (isAnotherJourney && stored.hasStarted)
+    if (isAnotherJourney && stored.hasStarted) {
       throw tripStarted(stored, 'its date and direction are fixed');
+    }
   }
 };
 
@@ -89,9 +90,6 @@ export const saveTrips = async (
     ({ stored, row }) =>
       stored.vehicleNumber !== row.vehicleNumber || stored.routeId !== row.routeId
   );
-  await erasePositions(
-    tx,
-    rerouted.map(({ row }) => row.id)
-  );
+  await erasePositions(tx, idsOf(rerouted));
   if (running.length > 0) tx.signal('tripsChanged', [provider.id]);
 };

@@ -26,9 +26,10 @@ export const turnTextsOff = async (tx, parentIds, { lapsed = false } = {}) => {
     .where('id', 'in', distinct(parents, 'id'))
     .execute();
   await dropTexts(tx, 'parentId', parentIds);
-  if (lapsed)
+  if (lapsed) {
     await queueTexts(
       tx,
       parents.filter(wantsTexts).map((parent) => serviceText(parent, 'lapsed'))
     );
+  }
 };

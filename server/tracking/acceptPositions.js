@@ -4,15 +4,17 @@ import { addDays, dateIn } from '../../rules/time.js';
 import { distinct, groupBy } from '../collections.js';
 import { selectOwn } from '../db/rows.js';
 
+const findMissingField = ({ tripId, vehicleNumber }) =>
+  tripId || vehicleNumber ? undefined : 'tripId or vehicleNumber is required.';
+
 const toEntry = (posted, index, fault) => {
   if (fault) return { index, reason: 'invalid', message: fault };
   const { tripId, vehicleNumber, lat, lng, heading = null, speedKph = null } = posted;
-  if (!tripId && !vehicleNumber)
-    return toEntry(posted, index, 'tripId or vehicleNumber is required.');
   const fix = { lat, lng, heading, speedKph, recordedAt: Date.parse(posted.recordedAt) };
   return { index, tripId, vehicleNumber, fix };
 };
 
+/** Gives each entry its active `trip`. Returns the strays, which have none. */
 const findTrips = async (context, provider, entries) => {
   const { byId, byVehicle } = await context.activeTrips.of(context, provider.id);
   for (const entry of entries) {
@@ -27,6 +29,7 @@ const findTrips = async (context, provider, entries) => {
 /** The trips, in any state, that these fixes could belong to: a bus's are those around today. */
 const loadCandidates = async ({ db, now }, provider, entries) => {
   const today = dateIn(now(), provider.timezone);
+  const dates = [addDays(today, -1), today, addDays(today, 1)];
   const columns = [
     'id',
     'providerId',
@@ -45,11 +48,7 @@ const loadCandidates = async ({ db, now }, provider, entries) => {
     .selectFrom('trips')
     .select(columns)
     .where('providerId', '=', provider.id)
-    .where(
-      'date',
-      'in',
-      [-1, 0, 1].map((days) => addDays(today, days))
-    )
+    .where('date', 'in', dates)
     .where('vehicleNumber', 'in', distinct(entries, 'vehicleNumber'))
     .execute();
   const byId = groupBy(named, ({ externalId }) => externalId);
@@ -73,6 +72,7 @@ const placeStrays = async (context, provider, strays) => {
   }
 };
 
+/** Returns the trips that their trackers have brought to the last stop, and when. */
 const moveBuses = async (context, entries) => {
   const { tracks, signals, now } = context;
   const changed = new Map();
@@ -87,8 +87,9 @@ const moveBuses = async (context, entries) => {
     if (track === before) continue;
     changed.set(trip.id, track);
     tracks.unsaved.set(trip.id, trip);
-    if (trip.tripsFromTracker && reachesLastStop(trip.plan, before, track))
+    if (trip.tripsFromTracker && reachesLastStop(trip.plan, before, track)) {
       arrived.push({ trip, at: fix.recordedAt });
+    }
   }
   await signals.publish('busesMoved', [...changed.values()]);
   return arrived;
@@ -101,20 +102,15 @@ const moveBuses = async (context, entries) => {
  * @param {(position: unknown) => string | undefined} findFault checks one against its schema
  */
 export const acceptPositions = async (context, provider, positions, findFault) => {
-  const entries = positions.map((posted, index) => toEntry(posted, index, findFault(posted)));
-  const strays = await findTrips(
-    context,
-    provider,
-    entries.filter(({ fix }) => fix)
+  const entries = positions.map((posted, index) =>
+    toEntry(posted, index, findFault(posted) ?? findMissingField(posted))
   );
+  const wellFormed = entries.filter(({ fix }) => fix);
+  const strays = await findTrips(context, provider, wellFormed);
   if (strays.length > 0) await placeStrays(context, provider, strays);
-  await completeTrips(
-    context,
-    await moveBuses(
-      context,
-      entries.filter(({ trip }) => trip)
-    )
-  );
+  const onTrips = wellFormed.filter(({ trip }) => trip);
+  const arrived = await moveBuses(context, onTrips);
+  await completeTrips(context, arrived);
 
   const rejected = entries.filter(({ reason }) => reason);
   return { accepted: entries.length - rejected.length, rejected };

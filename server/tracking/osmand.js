@@ -23,20 +23,12 @@ const toInstant = (timestamp) => {
   return /T[\d:.]+$/.test(iso) ? `${iso}Z` : iso;
 };
 
+// An object where a number belongs would throw when it is converted.
 const plainValues = (fields) =>
   Object.fromEntries(Object.entries(fields).filter(([, value]) => typeof value !== 'object'));
 
 const fromParameters = (parameters, now) => {
-  const {
-    id,
-    deviceid,
-    location = '',
-    timestamp = now,
-    speed,
-    bearing,
-    heading,
-    valid,
-  } = parameters;
+  const { id, deviceid, location, timestamp = now, speed, bearing, heading, valid } = parameters;
   const [lat = parameters.lat, lon = parameters.lon] = location ? String(location).split(',') : [];
   const hasFix = !/^(false|0)$/i.test(valid);
   return {

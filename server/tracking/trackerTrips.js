@@ -30,23 +30,25 @@ const postEvents = async (context, type, moments) => {
 
 export const completeTrips = (context, moments) => postEvents(context, 'route_completed', moments);
 
-/** Starts the trip that each idle bus is due on. Of two, the one whose first stop is nearer in time. */
+/** The trip that a fix's bus is due on. Of two, the one whose first stop is nearer in time. */
+const findDueTrip = ({ fix, candidates, vehicleNumber }, timezone, now) => {
+  const isDue = (trip) => {
+    if (trip.state !== 'scheduled' || !trip.firstTime) return false;
+    if (vehicleNumber && trip.vehicleNumber !== vehicleNumber) return false;
+    const { opensAt, closesAt } = windowOf(trip, timezone);
+    return fix.recordedAt >= opensAt && now < closesAt;
+  };
+  const gapTo = ({ date, firstTime }) =>
+    Math.abs(fix.recordedAt - scheduledInstant(date, firstTime, timezone));
+  return candidates.filter(isDue).sort((a, b) => gapTo(a) - gapTo(b))[0];
+};
+
 export const startDueTrips = (context, { timezone }, entries) => {
   const started = new Map();
-  for (const { fix, candidates, vehicleNumber } of entries) {
-    const { recordedAt } = fix;
-    const lateness = (trip) =>
-      Math.abs(recordedAt - windowOf(trip, timezone).opensAt - EARLIEST_START_MS);
-    const [trip] = candidates
-      .filter((candidate) => candidate.state === 'scheduled' && candidate.firstTime)
-      .filter((candidate) => !vehicleNumber || candidate.vehicleNumber === vehicleNumber)
-      .filter((candidate) => {
-        const { opensAt, closesAt } = windowOf(candidate, timezone);
-        return recordedAt >= opensAt && context.now() < closesAt;
-      })
-      .sort((a, b) => lateness(a) - lateness(b));
-    if (trip && !findFixFault(fix, context.now()) && !started.has(trip.vehicleNumber)) {
-      started.set(trip.vehicleNumber, { trip, at: recordedAt });
+  for (const entry of entries) {
+    const trip = findDueTrip(entry, timezone, context.now());
+    if (trip && !findFixFault(entry.fix, context.now()) && !started.has(trip.vehicleNumber)) {
+      started.set(trip.vehicleNumber, { trip, at: entry.fix.recordedAt });
     }
   }
   return postEvents(context, 'route_started', [...started.values()]);

@@ -1,5 +1,6 @@
 import { changesIn, differences } from './differences.js';
 import { tripId, wasImported } from './ids.js';
+import { intoSteps } from './intoSteps.js';
 import { weekdayOf } from '../../../rules/time.js';
 import { groupBy, indexBy } from '../../collections.js';
 
@@ -21,7 +22,8 @@ const tripsFor = (date, patterns) =>
 
 /** A child cannot move to or from a bus that has left, so such a move waits for the next day. */
 const holdBackMoves = (trips, { departed, open, unreachable }) => {
-  const [gone, stuck] = [slotsOf(departed), slotsOf(unreachable)];
+  const gone = slotsOf(departed);
+  const stuck = slotsOf(unreachable);
   return trips.map((trip) => {
     const staying = (open.get(trip.id)?.rides ?? []).filter(
       (ride) =>
@@ -32,25 +34,32 @@ const holdBackMoves = (trips, { departed, open, unreachable }) => {
   });
 };
 
-/**
- * Splits a day's changes into steps that can be sent apart. Trips between which a child moves
- * share a step, so that the ride and its decision move too and no failure leaves the child off both.
- */
-const intoSteps = (changes, moves) => {
-  const leaders = new Map();
-  const leaderOf = (id) => (leaders.has(id) ? leaderOf(leaders.get(id)) : id);
-  for (const move of moves) {
-    const [one, other] = move.map(leaderOf);
-    if (one !== other) leaders.set(one, other);
+const hasDeparted = ({ state, started }) =>
+  state !== 'cancelled' && (started || state !== 'scheduled');
+
+/** The sheet's trips as far as they can be saved beside the day's `closed` ones, which stay. */
+const keepClearOfClosed = (trips, { open, closed }, tally) => {
+  if (closed.length === 0) return trips;
+  const closedOfRoute = groupBy(closed, ({ routeId }) => routeId);
+  const reachable = [];
+  const unreachable = [];
+  for (const trip of trips) {
+    const standIn = closedOfRoute
+      .get(trip.routeId)
+      ?.find(({ id, direction }) => id === trip.id || direction === trip.direction);
+    if (!standIn || open.has(trip.id)) {
+      reachable.push(trip);
+    } else {
+      tally.leftAlone[wasImported(standIn) ? 'started' : 'foreign'] += 1;
+      if (standIn.state !== 'cancelled') unreachable.push(trip);
+    }
   }
-  const morningFirst = changes.toSorted((one, other) =>
-    other.direction.localeCompare(one.direction)
-  );
-  return [...groupBy(morningFirst, ({ id }) => leaderOf(id)).values()];
+  return holdBackMoves(reachable, { departed: closed.filter(hasDeparted), open, unreachable });
 };
 
 const compareRides = (before, after, tally) => {
-  const [moves, announcing] = [[], new Set()];
+  const moves = [];
+  const announcing = new Set();
   for (const [slot, { ride }] of after) if (!before.has(slot)) tally.ride(ride.childId, 'added');
   for (const [slot, was] of before) {
     const now = after.get(slot);
@@ -71,24 +80,7 @@ const compareRides = (before, after, tally) => {
 export const planDay = (date, patterns, storedTrips, tally) => {
   const open = indexBy(storedTrips.filter(isOpen), 'id');
   const closed = storedTrips.filter(({ id }) => !open.has(id));
-  const closedOfRoute = groupBy(closed, ({ routeId }) => routeId);
-
-  const [unreachable, reachable] = [[], []];
-  for (const trip of tripsFor(date, patterns)) {
-    const standIn = closedOfRoute
-      .get(trip.routeId)
-      ?.find(({ id, direction }) => id === trip.id || direction === trip.direction);
-    if (!standIn || open.has(trip.id)) reachable.push(trip);
-    else {
-      tally.leftAlone[wasImported(standIn) ? 'started' : 'foreign'] += 1;
-      if (standIn.state !== 'cancelled') unreachable.push(trip);
-    }
-  }
-  const departed = closed.filter(
-    ({ state, started }) => state !== 'cancelled' && (started || state !== 'scheduled')
-  );
-  const wanted =
-    closed.length > 0 ? holdBackMoves(reachable, { departed, open, unreachable }) : reachable;
+  const wanted = keepClearOfClosed(tripsFor(date, patterns), { open, closed }, tally);
 
   const wantedIds = new Set(wanted.map(({ id }) => id));
   const removed = [...open.values()].filter(({ id }) => !wantedIds.has(id));

@@ -31,10 +31,8 @@ const checkLeadingZeros = (sheet, storedChildren) => {
  * their phone, whoever made it. `handedOver` lists accounts whose phone now is somebody else's.
  */
 export const planFamilies = (sheet, stored) => {
-  const [storedParents, storedChildren] = [
-    indexBy(stored.parents, 'id'),
-    indexBy(stored.children, 'id'),
-  ];
+  const storedParents = indexBy(stored.parents, 'id');
+  const storedChildren = indexBy(stored.children, 'id');
   const holders = indexBy(stored.parents, 'phone');
   const storedChildIds = childrenByParent(stored.children);
   const childIdsOf = (parent) => storedChildIds.get(parent.id) ?? [];

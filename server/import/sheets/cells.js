@@ -6,6 +6,9 @@ import { textLength } from '../../../rules/limits.js';
 const SHOWN_MAX_LENGTH = 60;
 const SCIENTIFIC = /^[+-]?\d[.,]?\d*e\+\d+$|^[+-]?\d[.,]\d+e\d+$/i;
 const FULL_WIDTH = /[\uff01-\uff5e]/g;
+// What another encoding leaves of accents: "JosÃ©", "Jos?".
+const GARBLED = /[ÂÃÄÅÐÑ][\u00a0-\u00bf‘‰“š]|â€|[\p{L}?]\?|\?\p{L}/u;
+const FORMULA_ERROR = /^#(N\/A|[A-Z/0]+[!?]|#+)$/;
 const RETYPE = 'Format the column as Text, type it again and save.';
 
 export class CellError extends Error {}
@@ -29,8 +32,8 @@ export const tidy = (raw) =>
 export const readText = (maxLength) => (text) => {
   if (textLength(text) > maxLength) refuse(text, `is longer than ${maxLength} characters.`);
   if (/\p{Cc}/u.test(text)) refuse(text, 'holds a control character. Type it again.');
-  if (/^#(N\/A|[A-Z/0]+[!?]|#+)$/.test(text)) refuse(text, "is a spreadsheet formula's error.");
-  if (/[ÂÃÄÅÐÑ][\u00a0-\u00bf‘‰“š]|â€|[\p{L}?]\?|\?\p{L}/u.test(text)) {
+  if (FORMULA_ERROR.test(text)) refuse(text, "is a spreadsheet formula's error.");
+  if (GARBLED.test(text)) {
     refuse(text, 'has garbled letters. Type it again, and save the file as "CSV UTF-8".');
   }
   return text;

@@ -23,8 +23,9 @@ const locateFields = (header, fieldOf, { file, columns }, findings) => {
     .filter((title) => !fieldOf(title))
     .map(tidy)
     .filter(Boolean);
-  if (unused.length > 0)
+  if (unused.length > 0) {
     findings.note(`${file}: these columns are not used: ${unused.join(', ')}.`);
+  }
   return findings.errors.length === errorsBefore ? positions : null;
 };
 
