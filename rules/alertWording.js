@@ -1,7 +1,7 @@
 import { plainTranslator } from './i18n.js';
-import { formatClock, formatDay, formatMinutes, formatTime } from './time.js';
+import { formatClock, formatDay, formatMinutes, formatTimeOfDay } from './time.js';
 
-const CHANGE_FORMATS = { time: formatTime, date: formatDay };
+const CHANGE_FORMATS = { time: formatTimeOfDay, date: formatDay };
 
 const describeChanges = (say, { changes = {} }, { language, forText }) =>
   Object.entries(changes).map(([field, values]) => {

@@ -1,4 +1,4 @@
-export const SCAN_TYPES = ['boarded', 'dropped_off'];
+const SCAN_TYPES = ['boarded', 'dropped_off'];
 
 /** Raised by the server when a scan that should have come did not. */
 export const ALARM_TYPES = ['boarding_missing', 'drop_off_missing'];

@@ -46,7 +46,7 @@ export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / D
 export const weekdayOf = (date) => new Date(date).getUTCDay();
 
 /** `15:05` as "3:05 PM". */
-export const formatTime = (time, language) => {
+export const formatTimeOfDay = (time, language) => {
   const [hour, minute] = time.split(':');
   const key = hour < 12 ? 'time.morning' : 'time.afternoon';
   return plainTranslator(language)(key, { clock: `${hour % 12 || 12}:${minute}` });
@@ -54,7 +54,7 @@ export const formatTime = (time, language) => {
 
 /** An instant as "3:05 PM" on the provider's clocks. */
 export const formatClock = (instant, { timezone, language }) =>
-  formatTime(wallClock(instant, timezone).time, language);
+  formatTimeOfDay(wallClock(instant, timezone).time, language);
 
 /** `2027-03-12` as "Fri, Mar 12". */
 export const formatDay = (date, language) =>

@@ -5,7 +5,7 @@ const DEFAULT_URL = 'http://127.0.0.1:8080';
 const DEFAULT_TIMEOUT_MS = 120 * SECOND;
 
 /** A call that did not succeed. `status` is null when no reply came. */
-export class ProviderError extends CommandError {
+class ProviderError extends CommandError {
   constructor(message, { status = null, code = null, retryAfter = null } = {}) {
     super(message);
     Object.assign(this, { status, code, retryAfter });

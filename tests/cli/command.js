@@ -1,12 +1,8 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import fs from 'node:fs';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 
+import { COMMAND } from '../support/programs.js';
 import { waitFor } from '../support/waitFor.js';
-
-const COMMAND = path.join(import.meta.dirname, '../../server/cli/schoolbus.js');
 
 /** Starts the real `schoolbus`, with nothing from this process's environment but PATH. */
 export const startCommand = (args, { env, cwd } = {}) => {
@@ -56,11 +52,4 @@ export const runCommand = (args, { lines = [], ...options } = {}) => {
   const command = startCommand(args, options);
   lines.forEach(command.type);
   return command.endInput();
-};
-
-/** An empty folder that is removed after the test. */
-export const scratchFolder = (t) => {
-  const folder = fs.mkdtempSync(path.join(tmpdir(), 'schoolbus-test-'));
-  t.after(() => fs.rmSync(folder, { recursive: true, force: true }));
-  return folder;
 };

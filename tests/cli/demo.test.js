@@ -3,8 +3,9 @@ import { randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 import { describe, test } from 'node:test';
 
-import { runCommand, scratchFolder } from './command.js';
+import { runCommand } from './command.js';
 import { visitDemo } from './demoVisit.js';
+import { scratchFolder } from '../support/scratchFolder.js';
 
 const MOMENTS = {
   'on a school morning': { at: '2027-03-10T13:40:00Z', today: '2027-03-10' },

@@ -3,9 +3,9 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 
-import { scratchFolder } from './command.js';
 import { setUp, typesOf } from './setUp.js';
 import { REAL_DATA_MISSING, realDataPath } from '../support/realData.js';
+import { scratchFolder } from '../support/scratchFolder.js';
 
 const EXAMPLE = path.join(import.meta.dirname, '../../examples/feed.json');
 const RUNS = realDataPath('traces-brooklyn/runs-2010-12-15.jsonl');

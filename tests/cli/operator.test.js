@@ -3,7 +3,8 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 
-import { runCommand, scratchFolder, startCommand } from './command.js';
+import { runCommand, startCommand } from './command.js';
+import { scratchFolder } from '../support/scratchFolder.js';
 
 // Nothing here asks for a code, so the gateway is never called.
 const SMS_URL = 'http://127.0.0.1/unused?to={to}&text={text}';

@@ -4,8 +4,8 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 
-import { scratchFolder } from './command.js';
 import { setUp } from './setUp.js';
+import { scratchFolder } from '../support/scratchFolder.js';
 
 /** José's ride is skipped for `reason`; Maya's is confirmed. */
 const withSkip = async (t, reason) => {

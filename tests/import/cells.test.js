@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { formatTime } from '../../rules/time.js';
+import { formatTimeOfDay } from '../../rules/time.js';
 import { readDegrees, readPhone, tidy } from '../../server/import/sheets/cells.js';
 import { readDays, readTime } from '../../server/import/sheets/timeCells.js';
 import { readTerm } from '../../server/import/term.js';
@@ -27,7 +27,7 @@ test('every time survives being written on a 12-hour clock', () => {
   const twoDigits = (max) => fc.nat(max).map((number) => String(number).padStart(2, '0'));
   fc.assert(
     fc.property(twoDigits(23), twoDigits(59), (hour, minute) =>
-      readsAs(clock, `${hour}:${minute}`, formatTime(`${hour}:${minute}`, 'en'))
+      readsAs(clock, `${hour}:${minute}`, formatTimeOfDay(`${hour}:${minute}`, 'en'))
     ),
     { seed: 7 }
   );

@@ -5,7 +5,7 @@ import { test } from 'node:test';
 import { cutoffTime, isDecisionOpen } from '../../rules/cutoff.js';
 import { MINUTE } from '../../rules/durations.js';
 import { positionAgeMs, positionFreshness } from '../../rules/positionAge.js';
-import { formatMinutes, formatTime, instantOf, wallClock } from '../../rules/time.js';
+import { formatMinutes, formatTimeOfDay, instantOf, wallClock } from '../../rules/time.js';
 
 const ZONES = [
   'America/Los_Angeles',
@@ -44,7 +44,7 @@ test('a decision closes at the cutoff, which follows daylight saving', () => {
 
 test('times and spans read as people say them', () => {
   assert.deepEqual(
-    ['00:05', '07:00', '12:00', '15:41'].map((time) => formatTime(time, 'en')),
+    ['00:05', '07:00', '12:00', '15:41'].map((time) => formatTimeOfDay(time, 'en')),
     ['12:05 AM', '7:00 AM', '12:00 PM', '3:41 PM']
   );
   assert.deepEqual(

@@ -79,8 +79,9 @@ export const signIn = async ({ url, sms }, phone, { acceptNotice = true } = {}) 
     ).body.accessToken;
     return callOnce(...words);
   };
-  if (acceptNotice)
+  if (acceptNotice) {
     await client.post('/me/notice', { version: NOTICE_VERSION, adult: true, language: 'en' });
+  }
   return Object.assign(client, {
     tokens,
     connect: async () => {

@@ -18,8 +18,9 @@ export const startGateway = async () => {
     gateway.attempts += 1;
     if (gateway.answer === 'hang') return;
     const { searchParams } = new URL(request.url, 'http://gateway');
-    if (gateway.answer < 300)
+    if (gateway.answer < 300) {
       gateway.sent.push({ to: searchParams.get('to'), text: searchParams.get('text') });
+    }
     response.writeHead(gateway.answer).end();
   }).listen(0, '127.0.0.1');
   await once(server, 'listening');

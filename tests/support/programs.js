@@ -1,6 +1,9 @@
 import { existsSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 
+/** Our own command. */
+export const COMMAND = path.join(import.meta.dirname, '../../server/cli/schoolbus.js');
+
 const findProgram = (names, extraFolders = []) =>
   [...extraFolders, ...process.env.PATH.split(path.delimiter)]
     .flatMap((folder) => names.map((name) => path.join(folder, name)))

@@ -1,4 +1,4 @@
-import { listProviders } from '../listProviders.js';
+import { listProviders } from '../../providers/listProviders.js';
 import { table } from '../table.js';
 import { withDatabase } from '../withDatabase.js';
 

@@ -1,6 +1,6 @@
 import { replaceKey } from '../../providers/keys.js';
+import { listProviders } from '../../providers/listProviders.js';
 import { CommandError } from '../CommandError.js';
-import { listProviders } from '../listProviders.js';
 import { showKey } from '../showKey.js';
 import { withDatabase } from '../withDatabase.js';
 

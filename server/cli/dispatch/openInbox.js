@@ -5,13 +5,12 @@ const WAIT_SECONDS = 20;
 // A link that died in silence shows only as a reply that does not come.
 const POLL_TIMEOUT_MS = (WAIT_SECONDS + 10) * SECOND;
 
-const identify = ({ kind, seq, data }) =>
-  JSON.stringify(
-    {
-      message: [data.parentId, data.id],
-      exception: [data.type, data.tripId, data.childId, data.at, data.resolved],
-    }[kind] ?? [seq, data.updatedAt]
-  );
+/** What makes an item the same one, whether it came by the inbox or among the conversations. */
+const identify = ({ kind, seq, data }) => {
+  if (kind === 'message') return JSON.stringify([data.parentId, data.id]);
+  if (kind !== 'exception') return JSON.stringify([seq, data.updatedAt]);
+  return JSON.stringify([data.type, data.tripId, data.childId, data.at, data.resolved]);
+};
 
 /**
  * Reads the provider's inbox. `waiting()` gives what is unanswered now; `follow()` then gives

@@ -5,7 +5,7 @@ const { stdin, stdout } = process;
 export const screenWidth = () => stdout.columns || Infinity;
 
 /** A prompt that stays at the bottom, with whatever is half typed, while news prints above it. */
-export const openScreen = () => {
+export const openTerminal = () => {
   const terminal = Boolean(stdin.isTTY && stdout.isTTY);
   const input = createInterface({ input: stdin, output: terminal ? stdout : undefined, terminal });
   let closed = false;
@@ -29,7 +29,8 @@ export const openScreen = () => {
   input.on('line', () => (currentPrompt = null));
   input.on('close', () => {
     erasePrompt();
-    [closed, currentPrompt] = [true, null];
+    closed = true;
+    currentPrompt = null;
   });
   // As in a shell, Ctrl-C first throws away what is half typed.
   input.on('SIGINT', () => {

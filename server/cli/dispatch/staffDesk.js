@@ -1,7 +1,7 @@
 import { createDesk } from './desk.js';
 import { obeyLine } from './obeyLine.js';
 import { openInbox } from './openInbox.js';
-import { openScreen } from './screen.js';
+import { openTerminal } from './screen.js';
 import { paint } from '../paint.js';
 import { addressee } from './wording.js';
 import { CommandError } from '../CommandError.js';
@@ -44,7 +44,7 @@ export const staffDesk = async (client, { name, timezone, messagingEnabled }) =>
   const leaving = new AbortController();
   const inbox = openInbox(client, leaving.signal);
   const waiting = await inbox.waiting();
-  const screen = openScreen();
+  const screen = openTerminal();
   const desk = createDesk({ client, screen, timezone });
   const context = { client, screen, desk, timezone };
 

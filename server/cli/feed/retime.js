@@ -1,12 +1,8 @@
-import CheapRuler from 'cheap-ruler';
-
 import { SECOND } from '../../../rules/durations.js';
+import { metresBetween } from '../../../rules/places.js';
 
 // 180 km/h: safely under the 200 at which the server takes a fix for a glitch.
 const TOP_METRES_PER_SECOND = 50;
-
-const metresBetween = (from, to) =>
-  new CheapRuler(from.lat, 'meters').distance([from.lng, from.lat], [to.lng, to.lat]);
 
 /**
  * Gives each step, in time order, `sendAfter` and `stampAfter`: milliseconds from the start.

@@ -1,10 +1,11 @@
+import { toE164 } from '../../../rules/phoneNumber.js';
 import { CommandError } from '../CommandError.js';
-import { listParents, toPhone } from '../findParent.js';
+import { listParents } from '../findParent.js';
 
 /** Adds a child of the parent with this phone to a recorded run, with their two scans. */
 export const withRider = async (script, typedPhone, client) => {
   const { roster, trip, steps, boarding, endSecond } = script;
-  const phone = toPhone(typedPhone);
+  const phone = toE164(typedPhone);
   if (!phone) throw new CommandError('--rider must be a phone number such as +12025550143.');
   if (!boarding) throw new CommandError('--rider needs a run with "arrivals".');
 

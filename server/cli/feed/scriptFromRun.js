@@ -17,7 +17,8 @@ const arrivalAt = (run, stopId) => {
  */
 export const scriptFromRun = ({ run, route }, { board, alight }) => {
   const times = run.positions.map(({ recordedAt }) => Date.parse(recordedAt));
-  const [first, last] = [times.reduce((a, b) => Math.min(a, b)), times.at(-1)];
+  const first = times.reduce((a, b) => Math.min(a, b));
+  const last = times.at(-1);
   const boardsAt = board ? Date.parse(arrivalAt(run, board).at) : first;
   const start = Math.max(first, boardsAt - LEAD_IN_MS);
   const end = alight ? Date.parse(arrivalAt(run, alight).at) : last;
