@@ -7,3 +7,6 @@ export const metresBetween = (a, b) =>
   new CheapRuler(a.lat, 'meters').distance([a.lng, a.lat], [b.lng, b.lat]);
 
 export const isSamePlace = (a, b) => metresBetween(a, b) <= SAME_PLACE_METRES;
+
+/** For a point of a decoded polyline. */
+export const isOnEarth = ([lat, lng]) => Math.abs(lat) <= 90 && Math.abs(lng) <= 180;

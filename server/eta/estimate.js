@@ -11,8 +11,9 @@ const LEAN = 0.85;
  */
 export const estimateArrival = (plan, progress, stopId) => {
   const stop = plan.stopsById.get(stopId);
-  if (!stop || !progress || progress.offRoute || progress.reversing)
+  if (!stop || !progress || progress.offRoute || progress.reversing) {
     return { refusal: 'off_route' };
+  }
   const { metres, pace } = progress;
   if (isBeyond(stop, progress)) return { refusal: 'stop_passed' };
   const target = metres > stop.metres + PASSED_METRES ? stop.lastMetres : stop.metres;

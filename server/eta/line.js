@@ -1,7 +1,9 @@
 import polylines from '@mapbox/polyline';
 import CheapRuler from 'cheap-ruler';
 
+import { isOnEarth } from '../../rules/places.js';
 import { thinOut } from '../../rules/thinOut.js';
+import { chunk } from '../collections.js';
 
 const ENCODED_POLYLINE = /^[?-~]+[?-^]$/;
 // Segments share a bounding box in blocks, so that a lookup skips nearly all of a long route.
@@ -12,7 +14,6 @@ const KNOT_METRES = 20;
 
 const decode = (polyline) => {
   const points = ENCODED_POLYLINE.test(polyline) ? polylines.decode(polyline) : [];
-  const isOnEarth = ([lat, lng]) => Math.abs(lat) <= 90 && Math.abs(lng) <= 180;
   if (points.length < 2 || !points.every(isOnEarth)) {
     throw new Error('polyline must be an encoded polyline of at least 2 points');
   }
@@ -48,10 +49,7 @@ export const buildLine = (polyline) => {
     length += segment.length;
     return segment;
   });
-  const blocks = [];
-  for (let first = 0; first < segments.length; first += BLOCK_SIZE) {
-    blocks.push(blockOf(segments.slice(first, first + BLOCK_SIZE)));
-  }
+  const blocks = chunk(segments, BLOCK_SIZE).map(blockOf);
   return { ...plane, blocks, length };
 };
 
@@ -62,8 +60,9 @@ export const buildLine = (polyline) => {
 export const passesNear = (line, { x, y }, radius) => {
   const passes = [];
   for (const { segments, west, east, south, north } of line.blocks) {
-    if (x < west - radius || x > east + radius || y < south - radius || y > north + radius)
+    if (x < west - radius || x > east + radius || y < south - radius || y > north + radius) {
       continue;
+    }
     for (const segment of segments) {
       const [fromX, fromY] = [x - segment.x, y - segment.y];
       const along = (fromX * segment.dx + fromY * segment.dy) / (segment.length ** 2 || 1);

@@ -5,7 +5,8 @@ import { SECOND } from '../../rules/durations.js';
 const TIMETABLE_WEIGHT = 600;
 const STEADY_SPEED_WEIGHT = 200;
 const MEMORY_SECONDS = 3600;
-const [FASTEST, SLOWEST] = [0.5, 3];
+const FASTEST = 0.5;
+const SLOWEST = 3;
 // Waiting at the first stop says nothing about the traffic.
 const UNDER_WAY_METRES = 150;
 

@@ -1,21 +1,20 @@
+import { leastBy } from './leastBy.js';
 import { SECOND } from '../../rules/durations.js';
 
 const STEADY_METRES_A_SECOND = 25 / 3.6;
 const TOP_METRES_A_SECOND = 90 / 3.6;
 
+const longest = (runs) => leastBy(runs, ({ size }) => -size);
+
 /** The longest run of timings that never goes back in time: a mistyped one is left out. */
 const inTimeOrder = (timings) => {
   const runs = [];
   for (const timing of timings) {
-    const before = runs.reduce(
-      (best, run) => (run.timing.at <= timing.at && run.size > (best?.size ?? 0) ? run : best),
-      null
-    );
+    const before = longest(runs.filter((run) => run.timing.at <= timing.at));
     runs.push({ timing, before, size: (before?.size ?? 0) + 1 });
   }
   const kept = [];
-  const longest = runs.reduce((best, run) => (run.size > best.size ? run : best), runs[0]);
-  for (let run = longest; run; run = run.before) kept.push(run.timing);
+  for (let run = longest(runs); run; run = run.before) kept.push(run.timing);
   return kept.reverse();
 };
 
@@ -36,8 +35,9 @@ export const runningSeconds = ({ marks }, metres) => {
     else high = middle;
   }
   const [from, to] = [marks[low - 1], marks[low]];
-  if (!from || metres > to.metres)
+  if (!from || metres > to.metres) {
     return to.seconds + (metres - to.metres) / STEADY_METRES_A_SECOND;
+  }
   const share = (metres - from.metres) / (to.metres - from.metres);
   return from.seconds + share * (to.seconds - from.seconds);
 };

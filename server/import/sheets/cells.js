@@ -2,6 +2,7 @@ import polyline from '@mapbox/polyline';
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
 
 import { textLength } from '../../../rules/limits.js';
+import { isOnEarth } from '../../../rules/places.js';
 
 const SHOWN_MAX_LENGTH = 60;
 const SCIENTIFIC = /^[+-]?\d[.,]?\d*e\+\d+$|^[+-]?\d[.,]\d+e\d+$/i;
@@ -98,8 +99,7 @@ export const readDegrees = (text) => {
 export const readPolyline = (maxLength) => (text) => {
   if (text.length > maxLength) refuse(text, `is longer than ${maxLength} characters.`);
   const points = /^[?-~]+$/.test(text) ? polyline.decode(text) : [];
-  const onEarth = ([lat, lng]) => Math.abs(lat) <= 90 && Math.abs(lng) <= 180;
-  return points.length >= 2 && points.every(onEarth) && polyline.encode(points) === text
+  return points.length >= 2 && points.every(isOnEarth) && polyline.encode(points) === text
     ? text
     : refuse(text, 'is not a whole encoded polyline of precision 5. Correct it or leave it empty.');
 };
