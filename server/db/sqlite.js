@@ -16,6 +16,12 @@ class Compiler extends SqliteQueryCompiler {
     this.append('))');
   }
 
+  // SQLite compiles a statement again on every run if its limit is a bare parameter.
+  visitLimit(node) {
+    super.visitLimit(node);
+    this.append(' + 0');
+  }
+
   // A transaction holds the whole database, so row locks have nothing to add.
   visitSelectModifier(node) {
     if (node.modifier === 'Distinct') super.visitSelectModifier(node);

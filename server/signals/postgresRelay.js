@@ -6,22 +6,33 @@ import { SECOND } from '../../rules/durations.js';
 
 const CHANNEL = 'schoolbus';
 // NOTIFY refuses 8,000 bytes; the rest is room for the envelope.
-const MAX_VALUES_BYTES = 7800;
+const PIECE_BYTES = 7800;
 
-const toPayloads = (nodeId, topic, values) => {
-  const batches = [];
-  let room = 0;
-  for (const value of values) {
-    const json = JSON.stringify(value);
-    const size = Buffer.byteLength(json) + 1;
-    if (size > room) {
-      batches.push([]);
-      room = MAX_VALUES_BYTES;
-    }
-    batches.at(-1).push(json);
-    room -= size;
-  }
-  return batches.map((batch) => `${nodeId}["${topic}",[${batch.join()}]]`);
+/**
+ * Signals of any size as payloads of `node piecesLeft text`. One transaction's notifications arrive
+ * in order with no others between them, so a listener joins the pieces again.
+ */
+const toPayloads = (nodeId, signals) => {
+  // Signals hold only our own ids and numbers, so a character is a byte.
+  const text = JSON.stringify(signals);
+  const count = Math.ceil(text.length / PIECE_BYTES);
+  return Array.from({ length: count }, (_, index) => {
+    const piece = text.slice(index * PIECE_BYTES, (index + 1) * PIECE_BYTES);
+    return `${nodeId} ${count - index - 1} ${piece}`;
+  });
+};
+
+const createReceiver = (nodeId, onSignal) => {
+  let text = '';
+  return ({ payload }) => {
+    const [envelope, sender, piecesLeft] = /^(\S+) (\d+) /.exec(payload);
+    if (sender === nodeId) return;
+    text += payload.slice(envelope.length);
+    if (piecesLeft !== '0') return;
+    const signals = JSON.parse(text);
+    text = '';
+    for (const [topic, values] of signals) onSignal(topic, values);
+  };
 };
 
 /** Carries signals between nodes by LISTEN and NOTIFY, and signals `reconnected` after a break. */
@@ -45,9 +56,7 @@ export const createPostgresRelay = ({ db, databaseUrl, log, onSignal }) => {
     listener.on('end', () => {
       if (!closed) retryTimer = setTimeout(listenAgain, SECOND / 2);
     });
-    listener.on('notification', ({ payload }) => {
-      if (!payload.startsWith(nodeId)) onSignal(...JSON.parse(payload.slice(nodeId.length)));
-    });
+    listener.on('notification', createReceiver(nodeId, onSignal));
     await listener.connect();
     await listener.query(`listen ${CHANNEL}`);
   };
@@ -59,7 +68,7 @@ export const createPostgresRelay = ({ db, databaseUrl, log, onSignal }) => {
     );
 
   const flush = async () => {
-    const payloads = unsent;
+    const payloads = toPayloads(nodeId, unsent);
     unsent = [];
     await sql`select pg_notify(${CHANNEL}, payload) from unnest(${payloads}::text[]) as payload`
       .execute(db)
@@ -70,8 +79,9 @@ export const createPostgresRelay = ({ db, databaseUrl, log, onSignal }) => {
     listen,
     // One statement at a time keeps signals in order, and gathers those that come meanwhile.
     send: (topic, values) => {
+      if (values.length === 0) return;
       if (unsent.length === 0) sending = sending.then(flush);
-      unsent.push(...toPayloads(nodeId, topic, values));
+      unsent.push([topic, values]);
     },
     close: async () => {
       closed = true;
