@@ -1,5 +1,3 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
-
 import { alertApproach } from './approaching.js';
 import { loadBuses } from './loadBuses.js';
 import { nextAlarm } from './missingScans.js';
@@ -8,8 +6,9 @@ import { distinct } from '../collections.js';
 import { lockRows } from '../db/rows.js';
 import { transact } from '../db/transact.js';
 import { RideJournal } from '../events/RideJournal.js';
+import { giveWay } from '../turns.js';
 
-const RIDES_PER_TRANSACTION = 100;
+const RIDES_PER_TRANSACTION = 50;
 const RETRY_MS = 3 * SECOND;
 
 const judge = (journal, ride, bus, now) => {
@@ -68,6 +67,6 @@ export const watchRides = async (context) => {
       .execute();
     if (candidates.length > 0) await checkOrPutOff(context, candidates);
     if (candidates.length < RIDES_PER_TRANSACTION) return;
-    await nextTurn();
+    await giveWay();
   }
 };

@@ -1,11 +1,10 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
-
 import { applyEvents } from './applyEvents.js';
 import { isCorrection } from './eventLog.js';
 import { resolveEvents } from './resolveEvents.js';
 import { MINUTE } from '../../rules/durations.js';
 import { groupBy } from '../collections.js';
 import { transact } from '../db/transact.js';
+import { giveWay } from '../turns.js';
 
 export const MAX_CLOCK_LEAD_MS = 2 * MINUTE;
 const NEEDED_FIELD = {
@@ -15,7 +14,7 @@ const NEEDED_FIELD = {
   corrected: 'voids',
 };
 // Short transactions keep one snow day from holding up everyone else's alerts.
-const RIDES_PER_TRANSACTION = 160;
+const RIDES_PER_TRANSACTION = 80;
 const USUAL_RIDERS = 40;
 
 const findMissingField = (posted) => {
@@ -82,7 +81,7 @@ export const acceptEvents = async (context, provider, events, findFault = () => 
 
   await resolveEvents(context.db, provider, undecided());
   for (const [index, part] of intoParts(inStoringOrder(undecided())).entries()) {
-    if (index > 0) await nextTurn();
+    if (index > 0) await giveWay();
     const results = await transact(context, (tx) => applyEvents(tx, provider, part));
     part.forEach((entry, place) => (entry.result = results[place]));
   }

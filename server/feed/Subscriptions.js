@@ -1,7 +1,7 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { Sender } from 'ws';
 
 import { toIso } from '../instants.js';
+import { timeNextTurn } from '../turns.js';
 
 /** @typedef {{connection: import('./Connection.js').Connection, rideId: string, tripId: string}} Subscription */
 
@@ -78,9 +78,7 @@ export class Subscriptions {
         this.#send(tripId);
         if (performance.now() > endsAt) break;
       }
-      const pausedAt = performance.now();
-      await nextTurn();
-      othersMs = performance.now() - pausedAt;
+      othersMs = await timeNextTurn();
     }
     this.#isSending = false;
   }

@@ -1,0 +1,42 @@
+// Node accepts one new connection in each turn of its event loop. While turns are long, phones and
+// providers that are connecting wait for seconds, so heavy work is spread over many short ones.
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
+const IDLE_TURN_MS = 0.05;
+const LONGEST_WAIT_MS = 25;
+const MS_PER_EXTRA_PLACE = 2;
+
+/** Waits for the next turn, and says how long other work took meanwhile. */
+export const timeNextTurn = async () => {
+  const startedAt = performance.now();
+  await nextTurn();
+  return performance.now() - startedAt;
+};
+
+/** For between the parts of a long job: waits until the work that piled up is done, or a moment. */
+export const giveWay = async () => {
+  const deadline = performance.now() + LONGEST_WAIT_MS;
+  // The first turn may not have looked for new work yet.
+  await nextTurn();
+  while ((await timeNextTurn()) > IDLE_TURN_MS && performance.now() < deadline);
+};
+
+const line = [];
+let isAdmitting = false;
+
+const admitLine = async () => {
+  isAdmitting = true;
+  while (line.length > 0) {
+    // More go after a long turn, so that other work cannot starve the line.
+    const places = 1 + (await timeNextTurn()) / MS_PER_EXTRA_PLACE;
+    for (const admit of line.splice(0, places)) admit();
+  }
+  isAdmitting = false;
+};
+
+/** Lets a crowd of requests through about one a turn. */
+export const waitInLine = () =>
+  new Promise((resolve) => {
+    line.push(resolve);
+    if (!isAdmitting) admitLine();
+  });
