@@ -40,7 +40,7 @@ export const appendFrames = async (tx, frames) => {
   tx.signal('framesAdded', distinct(parents, 'id'));
 };
 
-export const refreshFrame = (parentId) => ({ parentId, kind: 'refresh', data: {} });
+const refreshFrame = (parentId) => ({ parentId, kind: 'refresh', data: {} });
 
 /** Tells these parents' apps to reload. One who has never opened the app has nothing to reload. */
 export const askToRefresh = async (tx, parentIds) => {
