@@ -1,6 +1,6 @@
 import { withContacts } from './contacts.js';
 import { messageForProvider } from './parentMessages.js';
-import { itemsOf, readItems } from './readInbox.js';
+import { inboxOf, readItems } from './readInbox.js';
 import { dateIn } from '../../rules/time.js';
 import { distinct, groupsOf, indexBy, pick } from '../collections.js';
 import { scheduledInstant } from '../instants.js';
@@ -37,7 +37,7 @@ const toConversation = (messages) => ({
 const loadTodaysExceptions = (context, provider, throughSeq) => {
   const { timezone } = provider;
   const midnight = scheduledInstant(dateIn(context.now(), timezone), '00:00', timezone);
-  const exceptions = itemsOf(context.db, provider)
+  const exceptions = inboxOf(context.db, provider)
     .where('kind', '=', 'exception')
     .where('createdAt', '>=', midnight)
     .where('seq', '<=', throughSeq);

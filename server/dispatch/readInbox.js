@@ -6,7 +6,7 @@ const LONGEST_WAIT_MS = 60 * SECOND;
 // How often a held request looks anyway, in case its wake-up was lost.
 const RECHECK_MS = 2 * SECOND;
 
-export const itemsOf = (db, provider) =>
+export const inboxOf = (db, provider) =>
   db.selectFrom('inboxItems').selectAll().where('providerId', '=', provider.id).orderBy('seq');
 
 export const readItems = async (context, provider, query) => {
@@ -30,7 +30,7 @@ export const readInbox = async (context, provider, { after, wait }) => {
     const items = await readItems(
       context,
       provider,
-      itemsOf(db, provider).where('seq', '>', after).limit(PAGE)
+      inboxOf(db, provider).where('seq', '>', after).limit(PAGE)
     );
     if (items.length > 0 || performance.now() >= deadline || inboxWaiters.isClosed) {
       return { items, seq: items.at(-1)?.seq ?? after };

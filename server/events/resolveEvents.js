@@ -4,7 +4,7 @@ import { distinct, groupBy } from '../collections.js';
 
 export const rejected = (reason, message) => ({ status: 'rejected', reason, message });
 
-const selectTrips = (db, provider) =>
+const selectOwnTrips = (db, provider) =>
   db
     .selectFrom('trips')
     .select(['trips.id', 'trips.externalId', 'routeId', 'date', 'direction', 'vehicleNumber'])
@@ -12,7 +12,7 @@ const selectTrips = (db, provider) =>
 
 const loadTripsOnRoutes = async (db, provider, posted) => {
   if (posted.length === 0) return [];
-  return selectTrips(db, provider)
+  return selectOwnTrips(db, provider)
     .innerJoin('routes', 'routes.id', 'trips.routeId')
     .select('routes.externalId as route')
     .where('routes.externalId', 'in', distinct(posted, 'routeId'))
@@ -22,7 +22,7 @@ const loadTripsOnRoutes = async (db, provider, posted) => {
 
 /** Makes a function that gives the trips a posted event names, by id or by route and date. */
 const loadTripFinder = async (db, provider, posted) => {
-  const named = await selectTrips(db, provider)
+  const named = await selectOwnTrips(db, provider)
     .where('trips.externalId', 'in', distinct(posted, 'tripId'))
     .execute();
   const withoutTripId = posted.filter(({ tripId }) => !tripId);

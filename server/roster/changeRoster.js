@@ -5,7 +5,7 @@ import { saveChildren } from './saveChildren.js';
 import { saveParents } from './saveParents.js';
 import { saveRoutes } from './saveRoutes.js';
 import { saveStaff } from './saveStaff.js';
-import { lockTrips, saveTrips } from './saveTrips.js';
+import { lockNamedTrips, saveTrips } from './saveTrips.js';
 import { ROSTER_LISTS } from './schemas.js';
 import { lockRows } from '../db/rows.js';
 import { transact } from '../db/transact.js';
@@ -24,7 +24,7 @@ const changeRoster = (context, provider, change, telling) =>
 export const saveRoster = async (context, provider, roster) => {
   const saveAll = async (tx, news) => {
     // Before any parent is locked, as a scan takes them in that order.
-    const locked = await lockTrips(tx.db, provider, roster);
+    const locked = await lockNamedTrips(tx.db, provider, roster);
     if (roster.parents) await saveParents(tx, provider, roster, news);
     if (roster.children) await saveChildren(tx, provider, roster, news);
     if (roster.staff) await saveStaff(tx, provider, roster, news);
@@ -40,7 +40,7 @@ export const saveRoster = async (context, provider, roster) => {
 export const removeTrip = (context, provider, id) =>
   changeRoster(context, provider, async (tx, news) => {
     const removeTrips = [id];
-    const locked = await lockTrips(tx.db, provider, { removeTrips });
+    const locked = await lockNamedTrips(tx.db, provider, { removeTrips });
     required(locked[0], 'trip');
     await saveTrips(tx, provider, { removeTrips, locked }, news);
   });

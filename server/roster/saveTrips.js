@@ -7,7 +7,7 @@ import { Refusal, invalid } from '../refusals.js';
 import { erasePositions } from '../tracking/endTracking.js';
 
 /** A rider's scan counts as a start: the trip's own may never have been reported. */
-export const lockTrips = async (db, provider, { trips = [], removeTrips = [] }) => {
+export const lockNamedTrips = async (db, provider, { trips = [], removeTrips = [] }) => {
   const locked = await selectOwn(db, 'trips', provider.id, [
     ...distinct(trips, 'id'),
     ...removeTrips,
@@ -44,7 +44,7 @@ const checkChanges = (compared, removed) => {
   }
 };
 
-/** `locked` is what `lockTrips` gave for the same call. */
+/** `locked` is what `lockNamedTrips` gave for the same call. */
 export const saveTrips = async (
   tx,
   provider,

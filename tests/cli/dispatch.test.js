@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { bodiesOf, OPEN, send, threadOf } from './messages.js';
+import { bodiesInThread, OPEN, send, threadOf } from './messages.js';
 import { setUp } from './setUp.js';
 
 test('waiting conversations come first, urgent ones on top, with parent, child and bus', async (t) => {
@@ -40,9 +40,9 @@ test('a new message rings, opening it marks it read, and the next line answers i
   assert.equal(code, 0);
   assert.ok(stdout.includes('Where is the bus?\n\x07'));
   assert.match(stdout, /Nothing was sent/);
-  assert.deepEqual(await bodiesOf(ana), ['Where is the bus?', '2 minutes away 🚌']);
+  assert.deepEqual(await bodiesInThread(ana), ['Where is the bus?', '2 minutes away 🚌']);
   assert.ok((await threadOf(ana))[0].readAt);
-  assert.deepEqual(await bodiesOf(renee), ['Hello']);
+  assert.deepEqual(await bodiesInThread(renee), ['Hello']);
   assert.equal((await threadOf(renee))[0].readAt, null);
 });
 
@@ -80,7 +80,7 @@ test('an exception rings and numbers the guardians, so that dispatch can write f
   desk.type('reply 1 We are calling the driver');
   await desk.endInput();
 
-  assert.deepEqual(await bodiesOf(renee), ['We are calling the driver']);
+  assert.deepEqual(await bodiesInThread(renee), ['We are calling the driver']);
 });
 
 test('a missing drop-off is raised, and gets an all-clear when its scan turns up', async (t) => {

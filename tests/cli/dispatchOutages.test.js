@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { bodiesOf, OPEN, send } from './messages.js';
+import { bodiesInThread, OPEN, send } from './messages.js';
 import { setUp } from './setUp.js';
 
 test('through a server restart, messages and replies arrive once each and in order', async (t) => {
@@ -21,7 +21,7 @@ test('through a server restart, messages and replies arrive once each and in ord
   await desk.printed(/\| after/);
   const { stdout } = await desk.endInput();
 
-  assert.deepEqual(await bodiesOf(ana), ['before', 'one', 'two', 'three', 'after']);
+  assert.deepEqual(await bodiesInThread(ana), ['before', 'one', 'two', 'three', 'after']);
   assert.deepEqual(stdout.match(/\| .*/g), ['| before', '| after']);
 });
 

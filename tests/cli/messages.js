@@ -9,4 +9,4 @@ export const send = async (parent, body) => {
 };
 
 export const threadOf = async (parent) => (await parent.get('/me/messages')).body.toReversed();
-export const bodiesOf = async (parent) => (await threadOf(parent)).map(({ body }) => body);
+export const bodiesInThread = async (parent) => (await threadOf(parent)).map(({ body }) => body);

@@ -164,8 +164,9 @@ test("logs hold no code, token, phone number, child's name or message text", asy
   await ana.get(`/nowhere?token=${ana.token}`);
   server.sms.answer = 500;
   await ana.post('/auth/code', { phone: world.phones.ana });
-  for (const call of calls.filter((one) => !endsCredentials(one)))
+  for (const call of calls.filter((one) => !endsCredentials(one))) {
     await send(isForParents(call) ? ana : world.provider, call);
+  }
 
   assert.ok(server.log.length > calls.length);
   const { accessToken, refreshToken } = ana.tokens;

@@ -30,8 +30,9 @@ test('the inbox pages newest first, 50 at a time', async (t) => {
 test("a read mark reaches the parent's other devices, once", async (t) => {
   const { ana, alerts, unread } = await withDelays(t, 1);
   const socket = await ana.connect();
-  for (let times = 0; times < 2; times += 1)
+  for (let times = 0; times < 2; times += 1) {
     assert.equal((await ana.post(`/alerts/${alerts[0].id}/read`)).status, 204);
+  }
   const { readAt } = await socket.next('alert', ({ id }) => id === alerts[0].id);
   assert.equal((await ana.alerts())[0].readAt, readAt);
   assert.equal(await unread(), 1);

@@ -86,8 +86,9 @@ test('no bad value in any field, query or path makes a route fail', async (t) =>
         call.path.replace(/=[^&]*/g, `=${bad}`),
         call.route.split(' ')[1].replace(/:\w+/, bad),
       ];
-      for (const path of paths)
+      for (const path of paths) {
         assertNoFailure(await client.call(call.method, path, call.body), path);
+      }
     }
   }
 });

@@ -35,8 +35,9 @@ for (const together of [true, false]) {
     const { world, ana } = await setUp(t);
     const scan = world.eventFor('boarded', maya);
     const correction = world.eventFor('corrected', { voids: scan.id });
-    for (const batch of together ? [[scan, correction]] : [[correction], [scan]])
+    for (const batch of together ? [[scan, correction]] : [[correction], [scan]]) {
       await world.postEvents(batch);
+    }
     assert.deepEqual(await ana.alerts(), []);
     const ride = await ana.ride();
     assert.equal(ride.childStatus, 'expected');

@@ -105,8 +105,9 @@ test('metrics cover sockets, alert delay and the text backlog, for the operator 
   await world.event('boarded', { childId: 'maya' });
   await socket.next('alert');
   const { body } = await httpClient(server.url, OPERATOR_TOKEN).get('/metrics');
-  for (const line of ['sockets 1', 'texts_waiting 2', 'alert_delay_seconds_count 1'])
+  for (const line of ['sockets 1', 'texts_waiting 2', 'alert_delay_seconds_count 1']) {
     assert.ok(body.includes(`\nschoolbus_${line}\n`), line);
+  }
 
   const closed = await setUp(t, { env: { METRICS_TOKEN: '' } });
   assert.equal((await httpClient(closed.server.url).get('/metrics')).status, 401);

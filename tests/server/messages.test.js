@@ -41,8 +41,9 @@ test('a message arrives as typed, once, with its ride and who wrote it', async (
 test('blank and overlong text is refused, counting code points', async (t) => {
   const { ana } = await withMessaging(t);
   const statuses = [];
-  for (const body of [' \n ', '🚌'.repeat(1001), '🚌'.repeat(1000)])
+  for (const body of [' \n ', '🚌'.repeat(1001), '🚌'.repeat(1000)]) {
     statuses.push((await ana.post('/me/messages', { id: 'one', body })).status);
+  }
   assert.deepEqual(statuses, [400, 400, 201]);
 });
 
@@ -104,8 +105,9 @@ test('a flood is slowed with 503, loses nothing, and leaves others alone', async
   const renee = await world.signIn('renee');
   const send = (parent, number) =>
     parent.post('/me/messages', { id: `m${number}`, body: `Number ${number}` });
-  for (let number = 1; number <= 10; number += 1)
+  for (let number = 1; number <= 10; number += 1) {
     assert.equal((await send(ana, number)).status, 201);
+  }
   const slowed = await send(ana, 11);
   assert.deepEqual(statusAndError(slowed), [503, 'busy']);
   assert.deepEqual([(await send(ana, 10)).status, (await send(renee, 1)).status], [200, 201]);

@@ -62,8 +62,9 @@ test('three far fixes in a row are believed if they agree with each other', asyn
   const { world } = await following(t);
   const metres = [0, 5000, -5000, 5000, 5010, 5020];
   const counts = [];
-  for (const [index, place] of metres.entries())
+  for (const [index, place] of metres.entries()) {
     counts.push((await world.fix(place, { agoMs: (20 - index) * SECOND })).accepted);
+  }
   assert.deepEqual(counts, [1, 0, 0, 0, 0, 1]);
 });
 

@@ -31,8 +31,9 @@ test("a parent's rides carry only their own child's stop, with instants in the p
     settings: { timezone: 'America/Los_Angeles' },
     trip: false,
   });
-  for (const date of ['2027-03-15', '2027-03-12'])
+  for (const date of ['2027-03-15', '2027-03-12']) {
     await world.addTrip({ id: date, date, time: '07:00', riders: ['maya', 'jose'] });
+  }
   const rides = (await ana.get('/me/rides?from=2027-03-12&to=2027-03-15')).body;
   assert.deepEqual(
     rides.map(({ cutoffAt }) => cutoffAt),

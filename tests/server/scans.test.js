@@ -82,8 +82,9 @@ test('boarding although skipped says so', async (t) => {
 
 test('a second tap within 2 minutes is stored but not alerted, in either order', async (t) => {
   const { world, ana } = await setUp(t);
-  for (const agoMs of [3 * MINUTE, 4 * MINUTE, 100 * SECOND])
+  for (const agoMs of [3 * MINUTE, 4 * MINUTE, 100 * SECOND]) {
     await world.event('boarded', { ...maya, agoMs });
+  }
   assert.equal((await ana.alerts()).length, 1);
   assert.equal((await ana.get(`/rides/${(await ana.ride()).id}/events`)).body.length, 3);
   await world.event('boarded', maya);
@@ -92,8 +93,9 @@ test('a second tap within 2 minutes is stored but not alerted, in either order',
 
 test('getting off and straight back on is not a double tap', async (t) => {
   const { world, ana } = await setUp(t);
-  for (const [index, type] of ['boarded', 'dropped_off', 'boarded'].entries())
+  for (const [index, type] of ['boarded', 'dropped_off', 'boarded'].entries()) {
     await world.event(type, { ...maya, agoMs: (60 - 20 * index) * SECOND });
+  }
   assert.equal((await ana.alerts()).at(-1).type, 'boarded');
 });
 

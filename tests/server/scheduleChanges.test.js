@@ -58,8 +58,9 @@ test('a new aide only refreshes the app', async (t) => {
 test('calls that share a changeId tell once, and a later change tells again', async (t) => {
   const { world, trips, told } = await termOf(t);
   const change = async (time) => {
-    for (const trip of trips({ time }))
+    for (const trip of trips({ time })) {
       await world.saveRoster({ trips: [trip], changeId: 'same', rideChanges: { maya: 3 } });
+    }
     await world.saveRoster({ changeId: 'same', changeDone: true });
   };
   await change('07:20');
