@@ -25,7 +25,6 @@ export const stageMorning = async (browser) => {
   const phone = await createPhone(browser, server, {
     timezoneId: TIMEZONE,
     deviceScaleFactor: 1.5,
-
   });
   const now = () => new Date(server.clock.now()).toISOString();
   const { fixes, arrivals } = drive(roster.routes[0]);
