@@ -9,7 +9,8 @@ import { createMetrics } from './upkeep/metrics.js';
 /** What this node does when it, or another, signals. */
 const signalHandlers = ({ hub, tracks, activeTrips, inboxWaiters, textSender }) => ({
   framesAdded: (parentIds) => hub.wake(parentIds),
-  accessChanged: (parentIds) => hub.audit(parentIds),
+  sessionsEnded: (parentIds) => hub.audit(parentIds),
+  guardianshipsEnded: (links) => hub.unfollowChildren(links),
   inboxChanged: (providerIds) => inboxWaiters.wake(providerIds),
   textsQueued: () => textSender.wake(),
   tripsChanged: (providerIds) => activeTrips.forget(providerIds),

@@ -56,7 +56,13 @@ export const listFollowers = prepared((db, rideIds) =>
   db
     .selectFrom('rides')
     .innerJoin('guardianships', 'guardianships.childId', 'rides.childId')
-    .select(['rides.id as rideId', 'rides.tripId', 'rides.state', 'guardianships.parentId'])
+    .select([
+      'rides.id as rideId',
+      'rides.tripId',
+      'rides.childId',
+      'rides.state',
+      'guardianships.parentId',
+    ])
     .where('rides.id', 'in', [rideIds])
 );
 

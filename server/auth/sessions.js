@@ -109,7 +109,7 @@ export const endSessions = async (tx, parentIds, { condition, lapsed = false } =
     parentIds.filter((id) => !stillSignedIn.has(id)),
     { lapsed }
   );
-  tx.signal('accessChanged', parentIds);
+  tx.signal('sessionsEnded', parentIds);
 };
 
 export const signOut = (context, parent) =>

@@ -53,6 +53,16 @@ export class Hub {
     if (!this.#isDelivering && this.#woken.size > 0) this.#deliverAll();
   }
 
+  /** Needs no query, so not even the very next fix reaches a former guardian. */
+  unfollowChildren(links) {
+    for (const { parentId, childId } of links) {
+      const held = this.#connectionsOf(parentId).flatMap((open) => open.subscriptions);
+      for (const { connection, rideId } of held.filter((one) => one.childId === childId)) {
+        this.subscriptions.remove(connection, rideId);
+      }
+    }
+  }
+
   /** Checks these parents' sockets against the database: sessions, subscriptions, unsent frames. */
   async audit(parentIds = [...this.#byParent.keys()]) {
     const connected = parentIds.filter((parentId) => this.#byParent.has(parentId));

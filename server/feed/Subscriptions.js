@@ -3,7 +3,7 @@ import { Sender } from 'ws';
 import { toIso } from '../instants.js';
 import { timeNextTurn } from '../turns.js';
 
-/** @typedef {{connection: import('./Connection.js').Connection, rideId: string, tripId: string}} Subscription */
+/** @typedef {{connection: import('./Connection.js').Connection, rideId: string, tripId: string, childId: string}} Subscription */
 
 const TEXT_FRAME = { fin: true, opcode: 1 };
 const OPENING = '{"kind":"position","data":{"rideId":"';
@@ -33,9 +33,9 @@ export class Subscriptions {
   #isSending = false;
 
   /** Replaces any earlier subscription to the ride, and sends the bus's latest fix, if any. */
-  add(connection, { rideId, tripId }, latestFix) {
+  add(connection, { rideId, tripId, childId }, latestFix) {
     this.remove(connection, rideId);
-    const subscription = { connection, rideId, tripId };
+    const subscription = { connection, rideId, tripId, childId };
     connection.subscriptions = connection.subscriptions.concat(subscription);
     if (!this.#byTrip.has(tripId)) this.#byTrip.set(tripId, new Set());
     this.#byTrip.get(tripId).add(subscription);

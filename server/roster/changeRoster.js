@@ -58,5 +58,5 @@ export const removePerson = (context, provider, table, externalId) =>
     await endGuardianships(tx, provider, links, news);
     await keepInboxItems(tx.db, column, id);
     await tx.db.deleteFrom(table).where('id', '=', id).execute();
-    if (table === 'parents') tx.signal('accessChanged', [id]);
+    if (table === 'parents') tx.signal('sessionsEnded', [id]);
   });

@@ -15,7 +15,6 @@ export const endGuardianships = async (tx, provider, links, news) => {
     await blankFramesAbout(tx, link);
     await withdrawDecisions(tx, provider, link);
   }
-  const parentIds = distinct(links, 'parentId');
-  news.refreshParents(parentIds);
-  tx.signal('accessChanged', parentIds);
+  news.refreshParents(distinct(links, 'parentId'));
+  tx.signal('guardianshipsEnded', links);
 };

@@ -9,12 +9,10 @@ import { httpClient } from '../../support/clients.js';
 import { freePort } from '../../support/freePort.js';
 import { startGateway } from '../../support/gateway.js';
 import { startPostgres } from '../../support/postgres.js';
-import { skipWithout } from '../../support/programs.js';
+import { COMMAND, skipWithout } from '../../support/programs.js';
 import { OPERATOR_TOKEN } from '../../support/testServer.js';
 import { waitFor } from '../../support/waitFor.js';
 import { createWorld } from '../../support/world.js';
-
-const COMMAND = path.join(import.meta.dirname, '../../../server/cli/schoolbus.js');
 
 export const NEEDS_POSTGRES = { skip: skipWithout('postgres') };
 export const DATABASES = { sqlite: {}, postgres: NEEDS_POSTGRES };
