@@ -40,12 +40,15 @@ const SCREENS = {
   },
 };
 
+// From iOS 26 a swipe anywhere goes back, which would take a drag of the map for one.
+const OPTIONS = { headerShown: false, animation: 'fade', fullScreenGestureEnabled: false };
+
 const Routes = ({ phase }) => {
   // The dispatch thread brings its own provider, and on Android two at once break each other.
   const Keyboard = phase === 'signedOut' ? KeyboardProvider : Fragment;
   return (
     <Keyboard>
-      <Stack.Navigator screenOptions={{ headerShown: false, animation: 'fade' }}>
+      <Stack.Navigator screenOptions={OPTIONS}>
         <Stack.Group navigationKey={phase}>
           {Object.entries(SCREENS[phase]).map(([name, component]) => (
             <Stack.Screen key={name} name={name} component={component} />

@@ -14,7 +14,7 @@ test(
 
     hardware.hasDialer = false;
     await phone.tap('Call dispatch');
-    await phone.see(/This device can't place calls/);
+    await phone.see(/The call didn't start/);
     await phone.see(/202.+555.0100/);
     await phone.tap('Copy number');
     await phone.until(() => expect(hardware.clipboard).toBe('+12025550100'));

@@ -1,7 +1,8 @@
 import { interceptSends, openThread, refuse } from './support/dispatch.js';
 import { expect, test } from './support/fixtures.js';
-import { FULL_SERVICE, leaveMayaOnTheBus, neverScanMaya } from './support/scenes.js';
+import { FULL_SERVICE, leaveMayaOnTheBus, MAYA, neverScanMaya } from './support/scenes.js';
 import { MINUTE } from '../../rules/durations.js';
+import { drive } from '../support/drive.js';
 
 const SHORT_FORM = 'Not an emergency service. If a child is in danger or missing, call 911.';
 const CALL = 'Emergency: call 911';
@@ -100,6 +101,26 @@ test('a missing scan carries the short form, whose button ignores the dispatch f
   await expect(shortForm(phone.page)).toHaveCount(1);
   await alert.getByRole('button', { name: CALL }).click();
   await expect.poll(phone.dialed).toEqual(['911']);
+});
+
+test.describe('in the afternoon', () => {
+  test.use({ worldOptions: { direction: 'dropoff', settings: FULL_SERVICE, scans: 'both' } });
+
+  test('a missing drop-off that opens the live map carries the short form', async ({
+    phone,
+    world,
+    passTime,
+  }) => {
+    await phone.signIn(world.phones.luis);
+    await world.event('route_started');
+    await world.event('boarded', MAYA);
+    await drive({ world, pass: passTime }, 1500, 3750);
+    await expect.poll(phone.tray).toContain('No drop-off recorded for Maya');
+
+    await phone.tapNotification('No drop-off recorded for Maya');
+
+    await expect(shortForm(phone.page.getByTestId('map-sheet'))).toContainText(SHORT_FORM);
+  });
 });
 
 test('a device with no dialer shows the emergency number to copy', async ({

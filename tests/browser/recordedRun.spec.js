@@ -1,10 +1,8 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
 import path from 'node:path';
 
 import { expect, test } from './support/fixtures.js';
 import { card, openMap, sheet } from './support/map.js';
-import { inProject } from '../../scripts/project.js';
+import { startCommand } from '../cli/command.js';
 import { REAL_DATA_MISSING, realDataPath } from '../support/realData.js';
 
 const brooklyn = realDataPath('traces-brooklyn');
@@ -16,14 +14,8 @@ test.use({ startAt: null, worldOptions: { trip: false, settings: { timezone: und
 const startFeed = (server, world) => {
   const file = path.join(brooklyn, 'runs-2010-11-23.jsonl');
   const options = [...STRETCH, '--rider', world.phones.nora, '--speed', '10', '--wait'];
-  const env = { ...process.env, SCHOOLBUS_URL: server.url, SCHOOLBUS_KEY: world.apiKey };
-  const command = [inProject('server/cli/schoolbus.js'), 'feed', file, ...options];
-  const child = spawn(process.execPath, command, { env });
-  const feed = { child, output: '', closed: once(child, 'close') };
-  for (const stream of [child.stdout, child.stderr]) {
-    stream.on('data', (text) => (feed.output += text));
-  }
-  return feed;
+  const env = { SCHOOLBUS_URL: server.url, SCHOOLBUS_KEY: world.apiKey };
+  return startCommand(['feed', file, ...options], { env });
 };
 
 /** Runs in the page: at each change of the sheet, notes the ETA and the marker's gap to the line. */
@@ -60,14 +52,15 @@ test('a parent follows a recorded Brooklyn run, and is told once of each scan', 
   test.slow();
   const feed = startFeed(server, world);
   try {
-    await expect.poll(() => feed.output).toContain('is ready.');
+    await feed.printed(/is ready\./);
     await phone.signIn(world.phones.nora);
-    feed.child.stdin.end('\n');
+    feed.type('');
+    feed.endInput();
     await openMap(phone, 'Robin');
     const watched = await phone.page.evaluateHandle(watchMap);
     await expect(sheet(phone)).toContainText(/[1-3] min to/, { timeout: 60_000 });
     await phone.page.screenshot({ path: test.info().outputPath('approaching.png') });
-    expect(await feed.closed, feed.output).toEqual([0, null]);
+    expect(await feed.finished).toMatchObject({ code: 0 });
     await expect(sheet(phone)).toContainText('Dropped off');
 
     const sightings = await watched.jsonValue();
@@ -77,7 +70,7 @@ test('a parent follows a recorded Brooklyn run, and is told once of each scan', 
     const minutes = sightings.map((sighting) => sighting.minutes).filter(Boolean);
     expect(minutes[0] - minutes.at(-1)).toBeGreaterThanOrEqual(2);
   } finally {
-    feed.child.kill();
+    await feed.stop();
   }
 
   const scans = ['Robin was picked up', 'Robin was dropped off'];

@@ -36,7 +36,8 @@ export default {
   callDispatch: 'Call dispatch',
   callNumber: 'Call {{number}}',
   emergencyCall: 'Emergency: call {{number}}',
-  noDialer: "This device can't place calls. Dial this number from a phone.",
+  // iOS reports a cancelled call and a missing dialer alike.
+  noDialer: "The call didn't start. You can dial this number from any phone.",
   copyNumber: 'Copy number',
   copied: 'Copied',
   notCopied: "The number couldn't be copied.",

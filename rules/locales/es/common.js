@@ -36,7 +36,7 @@ export default {
   callDispatch: 'Llamar a la central',
   callNumber: 'Llamar al {{number}}',
   emergencyCall: 'Emergencia: llamar al {{number}}',
-  noDialer: 'Este dispositivo no puede llamar. Marque este número desde un teléfono.',
+  noDialer: 'La llamada no se inició. Puede marcar este número desde cualquier teléfono.',
   copyNumber: 'Copiar número',
   notCopied: 'No se pudo copiar el número.',
   copied: 'Copiado',

@@ -5,7 +5,7 @@ import { instantOf } from '../../../rules/time.js';
 import { startTestServer } from '../../support/testServer.js';
 import { createWorld } from '../../support/world.js';
 
-export const TIMEZONE = 'America/New_York';
+const TIMEZONE = 'America/New_York';
 
 /** A Wednesday, far from midnight, so that no test depends on when it runs. */
 export const SCHOOL_DAY = '2027-03-10';

@@ -7,8 +7,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import SheetHeader from './SheetHeader.js';
 import { isOnAnotherBus } from '../../../../rules/arrivalOutlook.js';
+import { ALARM_TYPES } from '../../../../rules/eventTypes.js';
 import { childAtom } from '../../../state/atoms/rides.js';
 import { colors, layout, radius, shadows, space } from '../../../styles/theme.js';
+import AlarmActions from '../../shared/AlarmActions.js';
 import Banner from '../../shared/Banner.js';
 import Button from '../../shared/Button.js';
 import ChildBadge from '../../shared/ChildBadge.js';
@@ -21,10 +23,11 @@ const RideSheet = ({ ride, position, onLayout }) => {
   const navigation = useNavigation();
   const child = useAtomValue(childAtom(ride.childId));
   const insets = useSafeAreaInsets();
+  const isAlarm = ALARM_TYPES.includes(ride.childStatus);
   return (
     <View testID="map-sheet" onLayout={onLayout} style={styles.sheet}>
       <ScrollView tabIndex={0} bounces={false} style={styles.scroller}>
-        <SheetHeader ride={ride} position={position} />
+        <SheetHeader ride={ride} position={position} isAlarm={isAlarm} />
         <View style={[styles.body, { paddingBottom: insets.bottom + space.md }]}>
           {position && isOnAnotherBus(ride) && (
             <Banner
@@ -39,7 +42,7 @@ const RideSheet = ({ ride, position, onLayout }) => {
               <RideStatus ride={ride} variant="title" />
             </View>
           </View>
-          <DispatchActions rideId={ride.id} />
+          {isAlarm ? <AlarmActions rideId={ride.id} /> : <DispatchActions rideId={ride.id} />}
           <Button
             kind="text"
             label={t('map.tripDetails')}

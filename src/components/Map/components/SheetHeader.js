@@ -18,7 +18,7 @@ const UNTRACKED = {
 };
 
 /** The gold header, which tells of the bus: when it comes, and how fresh that news is. */
-const SheetHeader = ({ ride, position }) => {
+const SheetHeader = ({ ride, position, isAlarm }) => {
   const { t } = useTranslation();
   const eta = useEtaText(ride);
   const untracked = UNTRACKED[ride.state] && t(UNTRACKED[ride.state]);
@@ -35,12 +35,16 @@ const SheetHeader = ({ ride, position }) => {
       ) : (
         <PositionAge bus={ride.vehicleNumber} position={position} />
       )}
-      {eta?.unavailable && <EmergencyNotice style={styles.notice} />}
+      {eta?.unavailable && !isAlarm && <EmergencyNotice style={styles.notice} />}
     </View>
   );
 };
 
-SheetHeader.propTypes = { ride: PropTypes.object.isRequired, position: PropTypes.object };
+SheetHeader.propTypes = {
+  ride: PropTypes.object.isRequired,
+  position: PropTypes.object,
+  isAlarm: PropTypes.bool,
+};
 
 const styles = StyleSheet.create({
   header: {

@@ -6,6 +6,7 @@ export const PLATFORM = process.env.EXPO_OS;
 
 /** Puts our functions on Expo's native modules, under the libraries' real JavaScript. */
 const plugInNativeModules = (modules) => {
+  // Installed by `expo`, which asks projects not to declare it themselves.
   const core = require('expo-modules-core');
   const { requireOptionalNativeModule: findStock } = core;
   const find = (name) =>
