@@ -30,7 +30,7 @@ export const pushChannel = {
   register: async () => ((await getPermission()) === 'granted' ? installationId() : null),
 
   present: async ({ id, type, title, body, channel, data }) => {
-    if (!QUIET_TYPES.includes(type)) showToast(body);
+    if (!QUIET_TYPES.includes(type)) showToast(title);
     if ((await getPermission()) !== 'granted') return;
     const silent = channel === 'quiet';
     const requireInteraction = channel === 'urgent';

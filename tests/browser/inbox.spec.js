@@ -153,7 +153,9 @@ test('the inbox follows a change of language, offline too', async ({ phone, worl
   await phone.button('Atrás').click();
   await phone.openChip('Alertas');
 
-  await expect(rows(phone)).toHaveText([/Recogieron a Maya\. Subió al autobús 12/]);
+  await expect(rows(phone)).toHaveText([
+    /Recogieron a MayaSubió al autobús 12 en Oak & 3rd, 7:00 AM\.\W*$/,
+  ]);
 });
 
 test('when a guardianship ends, the child leaves the screens, the tray and the cache', async ({

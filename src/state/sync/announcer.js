@@ -1,5 +1,5 @@
 // Turns new alerts and replies into notifications, and takes back those that no longer hold.
-import { wordAlert } from '../../../rules/alertWording.js';
+import { wordUnderTitle } from '../../../rules/alertUnderTitle.js';
 import { DAY } from '../../../rules/durations.js';
 import { i18n } from '../../../rules/i18n.js';
 import { chooseChannels, comesInBursts } from '../../../rules/notifications.js';
@@ -42,7 +42,7 @@ const unannounced = (account, list) =>
 
 const alertNews = (alert) => ({
   ...alert,
-  ...wordAlert(alert, store.get(readerAtom)),
+  ...wordUnderTitle(alert, store.get(readerAtom)),
   target: alert.rideId ? { kind: 'ride', rideId: alert.rideId } : { kind: 'inbox' },
 });
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import AlertAvatar from './AlertAvatar.js';
-import { wordAlert } from '../../../../rules/alertWording.js';
+import { wordUnderTitle } from '../../../../rules/alertUnderTitle.js';
 import { isAlarm } from '../../../../rules/eventTypes.js';
 import { dateIn, formatClock } from '../../../../rules/time.js';
 import { markAlertRead } from '../../../state/actions/alerts.js';
@@ -31,10 +31,11 @@ const AlertRow = ({ alert }) => {
   const openRide = useOpenRide();
   const ride = useAtomValue(rideAtom(alert.rideId));
 
-  const { title, body } = wordAlert(alert, reader);
+  const { title, body } = wordUnderTitle(alert, reader);
   const date = dateIn(alert.at, reader.timezone);
   const clock = formatClock(alert.at, reader);
   const time = date === dateIn(alert.createdAt, reader.timezone) ? clock : `${day(date)}, ${clock}`;
+  const showsTime = !body.includes(time);
   const isUnread = !alert.readAt;
   const isLiveAlarm = isAlarm(alert) && !alert.voided;
   const isResolved = isLiveAlarm && STATUSES_THAT_RESOLVE[alert.type].includes(ride?.childStatus);
@@ -42,7 +43,7 @@ const AlertRow = ({ alert }) => {
   const spoken = [
     isUnread && t('inbox.unread'),
     withdrawal,
-    `${title}, ${time}.`,
+    showsTime ? `${title}, ${time}.` : `${title}.`,
     body,
     isResolved && t('inbox.resolved'),
   ];
@@ -67,9 +68,11 @@ const AlertRow = ({ alert }) => {
               {t('inbox.resolved')}
             </AppText>
           )}
-          <AppText variant="caption" tone="muted">
-            {time}
-          </AppText>
+          {showsTime && (
+            <AppText variant="caption" tone="muted">
+              {time}
+            </AppText>
+          )}
         </TimelineRow>
       </CardButton>
       {isUnread && (
