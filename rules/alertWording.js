@@ -1,4 +1,4 @@
-import { plainTranslator } from './i18n.js';
+import { i18n, plainTranslator } from './i18n.js';
 import { formatClock, formatDay, formatMinutes, formatTimeOfDay } from './time.js';
 
 const CHANGE_FORMATS = { time: formatTimeOfDay, date: formatDay };
@@ -96,9 +96,14 @@ export const wordAlert = ({ type, at, facts }, reader) => {
     time: formatClock(at, reader),
     atPlace: place ? t('alerts.atPlace', { place }) : '',
   };
-  const say = (key, values) => t(`alerts.${key}`, { ...common, ...values });
+  const sectionOf = (key) =>
+    reader.underTitle && i18n.exists(`alerts.underTitle.${key}`) ? 'alerts.underTitle' : 'alerts';
+  const say = (key, values) => t(`${sectionOf(key)}.${key}`, { ...common, ...values });
   const [title, ...sentences] = WORDINGS[type](say, facts, reader);
   const late =
     facts.lateMinutes && say('late', { duration: formatMinutes(facts.lateMinutes, language) });
   return { title, body: [...sentences, late, !forText && facts.note].filter(Boolean).join(' ') };
 };
+
+/** As `wordAlert`, for a place that shows the title too, so that the body need not repeat it. */
+export const wordUnderTitle = (alert, reader) => wordAlert(alert, { ...reader, underTitle: true });

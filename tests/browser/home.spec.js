@@ -35,7 +35,7 @@ test('a card follows the child through the ride, and a screen reader hears each 
 
   await passTime(42 * MINUTE);
   await world.event('boarded', MAYA);
-  await expect(card).toContainText(/On the bus since 7:4\d AM/);
+  await expect(card).toContainText(/On the bus since 7:4\d\sAM/);
   await expect(cardOf(phone, 'Leo')).toContainText('Bus on the way');
   await expect(heard).toContainText('Maya, Morning ride: On the bus since');
   await expect(card.getByRole('button')).toHaveAccessibleName(
@@ -44,7 +44,7 @@ test('a card follows the child through the ride, and a screen reader hears each 
 
   await passTime(20 * MINUTE);
   await world.event('dropped_off', MAYA);
-  await expect(card).toContainText(/Dropped off at 8:0\d AM/);
+  await expect(card).toContainText(/Dropped off at 8:0\d\sAM/);
   await expect(heard).toContainText('Got off bus 12 at Lincoln Elementary.');
 });
 

@@ -16,7 +16,7 @@ test('a missing drop-off tops Home, with dispatch one tap away', async ({
   await phone.signIn(world.phones.ana);
   await leaveMayaOnTheBus({ world, passTime });
 
-  await expect(pinned(phone)).toContainText('Maya, who may still be on bus 12');
+  await expect(pinned(phone)).toContainText('Maya may still be on bus 12');
   await expect(phone.button('Call dispatch')).toBeInViewport({ ratio: 1 });
   await expect(card(phone)).toContainText('No drop-off recorded');
   await phone.button('Call dispatch').click();

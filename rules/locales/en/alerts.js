@@ -86,6 +86,19 @@ export default {
     boarded: 'A scan came in: {{child}} boarded bus {{bus}} at {{scanTime}}.',
     dropped_off: 'A scan came in: {{child}} was dropped off at {{scanTime}}.',
   },
+  underTitle: {
+    route_started: { body: 'Bus {{bus}}, {{time}}.' },
+    route_completed: { body: 'Bus {{bus}}, {{time}}.' },
+    boarded: {
+      pickup: { body: 'Boarded bus {{bus}}{{atPlace}}, {{time}}.' },
+      dropoff: { body: 'Boarded bus {{bus}}{{atPlace}}, {{time}}.' },
+    },
+    dropped_off: { body: 'Got off bus {{bus}}{{atPlace}}, {{time}}.' },
+    delayed: { body: 'Bus {{bus}}, {{ride}} on {{day}}, as of {{time}}.' },
+    cancelled: { body: 'Bus {{bus}} on {{day}}.' },
+    boarding_missing: { body: 'The scan may have been missed.' },
+    drop_off_missing: { body: '{{child}} may still be on bus {{bus}}.' },
+  },
   test: {
     title: 'Test alert',
     body: 'This is a test. Alerts about your children arrive like this.',

@@ -88,6 +88,19 @@ export default {
     boarded: 'Llegó un escaneo: {{child}} subió al autobús {{bus}}, {{scanTime}}.',
     dropped_off: 'Llegó un escaneo: {{child}} bajó del autobús, {{scanTime}}.',
   },
+  underTitle: {
+    route_started: { body: 'Autobús {{bus}}, {{time}}.' },
+    route_completed: { body: 'Autobús {{bus}}, {{time}}.' },
+    boarded: {
+      pickup: { body: 'Subió al autobús {{bus}}{{atPlace}}, {{time}}.' },
+      dropoff: { body: 'Subió al autobús {{bus}}{{atPlace}}, {{time}}.' },
+    },
+    dropped_off: { body: 'Autobús {{bus}}{{atPlace}}, {{time}}.' },
+    delayed: { body: 'Autobús {{bus}}, {{ride}} del {{day}} (aviso: {{time}}).' },
+    cancelled: { body: 'Autobús {{bus}}, {{day}}.' },
+    boarding_missing: { body: 'Puede que haya faltado el escaneo.' },
+    drop_off_missing: { body: '{{child}} podría seguir en el autobús {{bus}}.' },
+  },
   test: {
     title: 'Alerta de prueba',
     body: 'Esto es una prueba. Así llegan las alertas sobre sus hijos.',

@@ -6,13 +6,15 @@ import Icon from './Icon.js';
 import { useRideStatus } from './useRideStatus.js';
 import { colors, layout, radius, space } from '../../styles/theme.js';
 
+const keepTimeWhole = (text) => text.replace(/ (?=[AP]M$)/, '\u00a0');
+
 /** The answer to "where is my child?", then whatever is not as planned. */
 const RideStatus = ({ ride, variant = 'status' }) => {
   const { headline, detail, warnings, tone, zoneNote } = useRideStatus(ride);
   return (
     <View style={styles.status}>
       <AppText variant={variant} tone={tone === 'danger' ? 'danger' : 'text'}>
-        {headline}
+        {keepTimeWhole(headline)}
       </AppText>
       <AppText variant={variant === 'status' ? 'body' : 'small'} tone="muted">
         {detail}

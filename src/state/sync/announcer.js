@@ -1,5 +1,5 @@
 // Turns new alerts and replies into notifications, and takes back those that no longer hold.
-import { wordUnderTitle } from '../../../rules/alertUnderTitle.js';
+import { wordUnderTitle } from '../../../rules/alertWording.js';
 import { DAY } from '../../../rules/durations.js';
 import { i18n } from '../../../rules/i18n.js';
 import { chooseChannels, comesInBursts } from '../../../rules/notifications.js';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import AlertAvatar from './AlertAvatar.js';
-import { wordUnderTitle } from '../../../../rules/alertUnderTitle.js';
+import { wordUnderTitle } from '../../../../rules/alertWording.js';
 import { isAlarm } from '../../../../rules/eventTypes.js';
 import { dateIn, formatClock } from '../../../../rules/time.js';
 import { markAlertRead } from '../../../state/actions/alerts.js';

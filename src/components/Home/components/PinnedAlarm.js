@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { wordAlert } from '../../../../rules/alertWording.js';
+import { wordUnderTitle } from '../../../../rules/alertWording.js';
 import { dismissPinned } from '../../../state/actions/alerts.js';
 import { readerAtom } from '../../../state/atoms/session.js';
 import { colors, layout, space } from '../../../styles/theme.js';
@@ -18,7 +18,7 @@ import IconButton from '../../shared/IconButton.js';
 const PinnedAlarm = ({ ride }) => {
   const { t } = useTranslation();
   const [dismissing, setDismissing] = useState(false);
-  const { title, body } = wordAlert(ride.statusEvent, useAtomValue(readerAtom));
+  const { title, body } = wordUnderTitle(ride.statusEvent, useAtomValue(readerAtom));
   return (
     <View testID="pinned-alarm" role="alert" style={styles.card}>
       <View style={styles.header}>

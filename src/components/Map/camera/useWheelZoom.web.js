@@ -6,9 +6,9 @@ const PIXELS_A_LEVEL = 300;
 const REDRAW_AFTER_MS = 120;
 
 /** Zooms with a mouse wheel or a trackpad, around the pointer. */
-export const useWheelZoom = (mapRef, camera, onTakeOver) => {
+export const useWheelZoom = (canvasRef, camera, onTakeOver) => {
   useEffect(() => {
-    const element = mapRef.current;
+    const element = canvasRef.current;
     let timer;
     const zoom = (event) => {
       event.preventDefault();
@@ -24,5 +24,5 @@ export const useWheelZoom = (mapRef, camera, onTakeOver) => {
       element.removeEventListener('wheel', zoom);
       clearTimeout(timer);
     };
-  }, [mapRef, camera, onTakeOver]);
+  }, [canvasRef, camera, onTakeOver]);
 };

@@ -34,17 +34,17 @@ const MapCanvas = ({ ride, position, frame }) => {
     [position, isBoundForSchool, line, stop]
   );
 
-  const mapRef = useRef(null);
+  const canvasRef = useRef(null);
   const { camera, view } = useCamera(cameraFor(subjects, frame));
   const { recentre, letGo } = useFollowing(camera, subjects, frame);
   const gestures = useMapGestures(camera, frame, letGo);
-  useWheelZoom(mapRef, camera, letGo);
+  useWheelZoom(canvasRef, camera, letGo);
 
   return (
     <>
       <GestureDetector gesture={gestures}>
         <View
-          ref={mapRef}
+          ref={canvasRef}
           testID="map"
           accessible
           role="img"

@@ -2,7 +2,7 @@ import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { wordUnderTitle } from '../../../../rules/alertUnderTitle.js';
+import { wordUnderTitle } from '../../../../rules/alertWording.js';
 import { tones } from '../../../styles/theme.js';
 import TimelineRow from '../../shared/TimelineRow.js';
 import { toneOfEvent, withdrawalKey } from '../../shared/eventLook.js';
