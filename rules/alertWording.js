@@ -96,9 +96,10 @@ export const wordAlert = ({ type, at, facts }, reader) => {
     time: formatClock(at, reader),
     atPlace: place ? t('alerts.atPlace', { place }) : '',
   };
-  const sectionOf = (key) =>
-    reader.underTitle && i18n.exists(`alerts.underTitle.${key}`) ? 'alerts.underTitle' : 'alerts';
-  const say = (key, values) => t(`${sectionOf(key)}.${key}`, { ...common, ...values });
+  const say = (key, values) => {
+    const short = reader.underTitle && `alerts.underTitle.${key}`;
+    return t(short && i18n.exists(short) ? short : `alerts.${key}`, { ...common, ...values });
+  };
   const [title, ...sentences] = WORDINGS[type](say, facts, reader);
   const late =
     facts.lateMinutes && say('late', { duration: formatMinutes(facts.lateMinutes, language) });

@@ -25,6 +25,8 @@ const STAGES = {
   cancelled: { tone: 'warning', step: null },
 };
 
+const AWAITING_SCAN = ['pastStop', 'endedUnscanned'];
+
 const isOverdue = ({ startsAt, delayMinutes }, now) =>
   now > Date.parse(startsAt) + (delayMinutes ?? 0) * MINUTE + OVERDUE_AFTER_MS;
 
@@ -103,11 +105,17 @@ export const summarizeRide = (ride, reader) => {
   };
   const say = (key, values) => t(key, { context: direction, replace: { ...replace, ...values } });
   const stage = stageOf(ride, reader);
+  const isUnscanned = !statusEvent && ride.route?.expectsScan?.boarded === false;
+  const isAwaitingScan =
+    AWAITING_SCAN.includes(stage) || (stage === 'onTheWay' && direction === 'dropoff');
   return {
     ...STAGES[stage],
+    // Steps that will never fill would say that the child did not board.
+    ...(isUnscanned && { step: null }),
     headline: say(`home.stage.${stage}.headline`),
     detail: joined(
       say(`home.stage.${stage}.detail`),
+      isAwaitingScan && say(isUnscanned ? 'home.routeHasNoScans' : 'home.noScan'),
       stage === 'cancelled' && noteOn('cancelled', ride)
     ),
     warnings: warningsOf(ride, stage, say, reader.language),

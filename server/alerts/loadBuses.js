@@ -1,20 +1,10 @@
+import { expectedScans } from './expectedScans.js';
 import { PAST_STOP_MS } from './missingScans.js';
-import { DAY } from '../../rules/durations.js';
 import { distinct } from '../collections.js';
 import { readWithFacts } from '../db/rows.js';
 import { scheduledInstant } from '../instants.js';
 import { loadPlannedTrips } from '../tracking/plans.js';
 import { missedStopIds, timePastStop } from '../tracking/stopVisits.js';
-
-const SCAN_HABIT_MS = 14 * DAY;
-
-const expectedScans = ({ scans, lastBoardedAt, lastDroppedOffAt }, now) => {
-  const isHabit = (reportedAt) => scans === 'auto' && now - (reportedAt ?? 0) < SCAN_HABIT_MS;
-  return {
-    boarded: scans === 'both' || scans === 'board' || isHabit(lastBoardedAt),
-    dropped_off: scans === 'both' || isHabit(lastDroppedOffAt),
-  };
-};
 
 // A child who steps back off at the school does not mean that the bus has left.
 const findTripsDroppingOff = async (db, rides) => {

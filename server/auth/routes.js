@@ -4,7 +4,12 @@ import { CODE_LENGTH } from '../../rules/limits.js';
 import { formatted, object, phone, string, text, words } from '../http/schemas.js';
 import { parentSchema } from '../parents/parentRows.js';
 
-const tokens = object({ accessToken: string, refreshToken: string, parent: parentSchema });
+const tokens = object({
+  accessToken: string,
+  refreshToken: string,
+  signOutToken: string,
+  parent: parentSchema,
+});
 const limitedByAddress = { rateLimit: {} };
 
 export const authRoutes = [
@@ -36,7 +41,7 @@ export const authRoutes = [
   {
     route: 'POST /auth/signout',
     access: 'session',
-    summary: 'End this session; the bearer may be its access or its refresh token',
+    summary: 'End this session; the bearer may be any of its three tokens',
     handle: (context, { caller }) => signOut(context, caller),
   },
   {

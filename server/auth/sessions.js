@@ -30,7 +30,9 @@ const issueTokens = async ({ db, now }, session, refreshToken) => {
   const parent = await selectParents(db)
     .where('parents.id', '=', session.parentId)
     .executeTakeFirst();
-  return { accessToken, refreshToken, parent: parentView(parent) };
+  // The stored hash names the session but cannot renew it, so a phone may keep it unguarded.
+  const signOutToken = hashToken(refreshToken);
+  return { accessToken, refreshToken, signOutToken, parent: parentView(parent) };
 };
 
 export const startSession = async (tx, parentId) => {
@@ -77,12 +79,12 @@ export const authenticateParent = async ({ db, now }, accessToken) => {
 export const authenticateInformedParent = async (context, accessToken) =>
   requireNotice(await authenticateParent(context, accessToken));
 
-/** Takes the refresh token too, for a sign-out made offline whose access token has since run out. */
+/** Takes the refresh and sign-out tokens too, for a phone with no live access token. */
 export const authenticateSession = async (context, token) => {
   const session = await context.db
     .selectFrom('sessions')
     .select(['id as sessionId', 'parentId as id'])
-    .where('refreshHash', '=', hashToken(token))
+    .where('refreshHash', 'in', [hashToken(token), token])
     .executeTakeFirst();
   return session ?? authenticateParent(context, token);
 };

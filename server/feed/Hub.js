@@ -125,7 +125,7 @@ export class Hub {
     // A socket that opens during the read may be behind its cursor; it waits for the next.
     const readers = new Map(parentIds.map((id) => [id, this.#connectionsOf(id)]));
     const cursors = [...readers].map(([id, open]) => [id, Math.min(...open.map(({ seq }) => seq))]);
-    const frames = await readFrames(db, cursors, FRAMES_PER_READ);
+    const frames = await readFrames({ db, now }, cursors, FRAMES_PER_READ);
 
     const refreshed = frames.filter(({ kind }) => kind === 'refresh');
     await this.audit(distinct(refreshed, 'parentId'));

@@ -30,7 +30,7 @@ const loadPastCursors = prepared((db, cursors, limit) =>
  * The frames past each `[parentId, seq]` cursor, in order, each as `json` to send. What the parent
  * may no longer see comes as `refresh`. Rides are stored without their route, which is large.
  */
-export const readFrames = async (db, cursors, limit) => {
+export const readFrames = async ({ db, now }, cursors, limit) => {
   const rows = await loadPastCursors(db, JSON.stringify(Object.fromEntries(cursors)), limit);
   const frames = rows.map(({ parentId, seq, kind, data, createdAt, visible, messagingEnabled }) => {
     const shown = visible && (messagingEnabled || kind !== 'message');
@@ -38,7 +38,7 @@ export const readFrames = async (db, cursors, limit) => {
     return { parentId, seq, kind, data, createdAt, ride: kind === 'ride' && JSON.parse(data) };
   });
   await attachRoutes(
-    db,
+    { db, now },
     frames.flatMap(({ ride }) => ride || [])
   );
   for (const frame of frames) {
@@ -49,9 +49,9 @@ export const readFrames = async (db, cursors, limit) => {
 };
 
 /** The reply to `/me/sync`, as JSON text: the frames are already serialised. */
-export const syncFrames = async ({ db }, parent, after) => {
+export const syncFrames = async (context, parent, after) => {
   const frames =
-    after < parent.feedSeq ? await readFrames(db, [[parent.id, after]], SYNC_PAGE) : [];
+    after < parent.feedSeq ? await readFrames(context, [[parent.id, after]], SYNC_PAGE) : [];
   const isUnbroken = frames.length > 0 && frames.at(-1).seq === after + frames.length;
   if (after !== parent.feedSeq && !isUnbroken) {
     throw new Refusal(410, 'cursor_expired', 'after is no longer in the feed: reload everything.');

@@ -14,7 +14,7 @@ export const checkDateRange = ({ from, to }) => {
   }
 };
 
-export const listRides = async ({ db }, parent, range) => {
+export const listRides = async ({ db, now }, parent, range) => {
   checkDateRange(range);
   const rides = await visibleRides(db, parent.id)
     .where('rides.date', '>=', range.from)
@@ -24,14 +24,14 @@ export const listRides = async ({ db }, parent, range) => {
     .orderBy('rides.id')
     .execute();
   return attachRoutes(
-    db,
+    { db, now },
     rides.map((ride) => rideView(ride, parent.id))
   );
 };
 
-export const readRide = async ({ db }, parent, rideId) => {
+export const readRide = async ({ db, now }, parent, rideId) => {
   const ride = await findVisibleRide(db, parent.id, rideId);
-  const [view] = await attachRoutes(db, [rideView(ride, parent.id)]);
+  const [view] = await attachRoutes({ db, now }, [rideView(ride, parent.id)]);
   return view;
 };
 

@@ -1,5 +1,6 @@
 import { cutoffTime } from '../../rules/cutoff.js';
 import { childStatusOf } from '../../rules/rideStatus.js';
+import { expectedScans } from '../alerts/expectedScans.js';
 import { distinct, indexBy } from '../collections.js';
 import { prepared } from '../db/prepared.js';
 import { scheduledInstant, toIso } from '../instants.js';
@@ -74,13 +75,23 @@ export const rideFrame = (ride, parentId) => ({
 });
 
 const loadRoutes = prepared((db, ids) =>
-  db.selectFrom('routes').select(['id', 'name', 'polyline']).where('id', 'in', [ids])
+  db
+    .selectFrom('routes')
+    .select(['id', 'name', 'polyline', 'scans', 'lastBoardedAt', 'lastDroppedOffAt'])
+    .where('id', 'in', [ids])
 );
 
 /** Completes ride views, reading each route's long polyline once. */
-export const attachRoutes = async (db, views) => {
+export const attachRoutes = async ({ db, now }, views) => {
   if (views.length === 0) return views;
-  const routes = indexBy(await loadRoutes(db, distinct(views, 'routeId')), 'id');
+  const rows = await loadRoutes(db, distinct(views, 'routeId'));
+  const routeView = ({ id, name, polyline, ...scanning }) => ({
+    id,
+    name,
+    polyline,
+    expectsScan: expectedScans(scanning, now()),
+  });
+  const routes = indexBy(rows.map(routeView), 'id');
   for (const view of views) view.route = routes.get(view.routeId);
   return views;
 };

@@ -54,7 +54,12 @@ export const rideSchema = object({
   cutoffAt: instant,
   startsAt: instant,
   endsAt: instant,
-  route: object({ id: string, name: string, polyline: string }),
+  route: object({
+    id: string,
+    name: string,
+    polyline: string,
+    expectsScan: object({ boarded: boolean, dropped_off: boolean }),
+  }),
   stop: object({ id: string, name: string, lat: latitude, lng: longitude, sequence: count }),
   driver: staff,
   aide: orNull(staff),

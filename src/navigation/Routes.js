@@ -1,7 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import PropTypes from 'prop-types';
-import { Fragment } from 'react';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import AlertsScreen from '../components/Alerts/AlertsScreen.js';
 import CalendarScreen from '../components/Calendar/CalendarScreen.js';
@@ -43,21 +41,15 @@ const SCREENS = {
 // From iOS 26 a swipe anywhere goes back, which would take a drag of the map for one.
 const OPTIONS = { headerShown: false, animation: 'fade', fullScreenGestureEnabled: false };
 
-const Routes = ({ phase }) => {
-  // The dispatch thread brings its own provider, and on Android two at once break each other.
-  const Keyboard = phase === 'signedOut' ? KeyboardProvider : Fragment;
-  return (
-    <Keyboard>
-      <Stack.Navigator screenOptions={OPTIONS}>
-        <Stack.Group navigationKey={phase}>
-          {Object.entries(SCREENS[phase]).map(([name, component]) => (
-            <Stack.Screen key={name} name={name} component={component} />
-          ))}
-        </Stack.Group>
-      </Stack.Navigator>
-    </Keyboard>
-  );
-};
+const Routes = ({ phase }) => (
+  <Stack.Navigator screenOptions={OPTIONS}>
+    <Stack.Group navigationKey={phase}>
+      {Object.entries(SCREENS[phase]).map(([name, component]) => (
+        <Stack.Screen key={name} name={name} component={component} />
+      ))}
+    </Stack.Group>
+  </Stack.Navigator>
+);
 
 Routes.propTypes = { phase: PropTypes.oneOf(Object.keys(SCREENS)).isRequired };
 

@@ -71,6 +71,14 @@ describe('summarizeRide', () => {
     assert.equal(summary({ state: 'active', statusEvent, delayMinutes: 9 }).warnings.length, 1);
   });
 
+  test('on a route without scans, a missing one is explained and no steps are drawn', () => {
+    const afternoon = (boarded) =>
+      summary({ direction: 'dropoff', state: 'active', route: { expectsScan: { boarded } } });
+    assert.match(afternoon(true).detail, /No scan is recorded\.$/);
+    assert.match(afternoon(false).detail, /has not been reporting scans\.$/);
+    assert.deepEqual([afternoon(true).step, afternoon(false).step], [1, null]);
+  });
+
   test('a wrong stop is in the headline', () => {
     const statusEvent = scan('dropped_off', '15:41', { wrongStop: true });
     assert.equal(summary({ statusEvent }).headline, 'Off at another stop at 3:41 PM');

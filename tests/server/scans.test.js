@@ -124,3 +124,11 @@ test('a street that begins like the school is not taken for it', async (t) => {
   await world.event('dropped_off', { childId: 'leo', stopId: 'elm' });
   assert.deepEqual(await exceptionsOf(world), ['wrong_stop leo']);
 });
+
+test('a ride says which scans its route has been reporting', async (t) => {
+  const { world, ana } = await setUp(t);
+  const expected = async () => (await ana.ride()).route.expectsScan;
+  assert.deepEqual(await expected(), { boarded: false, dropped_off: false });
+  await world.event('boarded', { childId: 'jose' });
+  assert.deepEqual(await expected(), { boarded: true, dropped_off: false });
+});

@@ -56,6 +56,16 @@ test('the refresh token can sign out, for a phone that was offline', async (t) =
   assert.equal((await refresh(server, ana)).status, 401);
 });
 
+test('the sign-out token ends the session and can do nothing else', async (t) => {
+  const { server, ana } = await setUp(t);
+  const { signOutToken } = ana.tokens;
+  const holder = httpClient(server.url, signOutToken);
+  assert.equal((await holder.get('/me')).status, 401);
+  assert.equal((await holder.post('/auth/refresh', { refreshToken: signOutToken })).status, 401);
+  assert.equal((await holder.post('/auth/signout')).status, 204);
+  assert.equal((await refresh(server, ana)).status, 401);
+});
+
 const ENDINGS = {
   'a changed phone': (world) =>
     world.saveRoster({ parents: [{ id: 'ana', displayName: 'Ana', phone: '+12025550199' }] }),

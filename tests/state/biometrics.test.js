@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { createScene, everythingStored } from './support/scene.js';
+import { waitFor } from '../support/waitFor.js';
 
 const CANCELLED = 'User canceled the operation.';
 
@@ -47,6 +48,19 @@ test('three failed prompts wipe the session, across relaunches; interruptions do
   }
   assert.deepEqual(outcomes, ['failed', 'interrupted', 'failed', 'signedOut']);
   assert.doesNotMatch(everythingStored(phone), /Maya|refreshToken/);
+});
+
+test('a session that cannot be unlocked is ended on the server too', async (t) => {
+  const { server, signIn } = await createScene(t);
+  const phone = await signIn('ana');
+  await phone.app.setBiometricsEnabled(true);
+  await phone.launch();
+  phone.device.keychain.clear();
+
+  await phone.app.unlock();
+
+  const sessions = server.db.selectFrom('sessions').select('id');
+  await waitFor(async () => (await sessions.execute()).length === 0);
 });
 
 test('a success starts the count again', async (t) => {

@@ -32,10 +32,9 @@ export default {
       headline_pickup: 'Bus on the way',
       headline_dropoff: 'Route started',
       detail_pickup: 'Bus {{bus}}, scheduled for {{time}}.',
-      detail_dropoff:
-        'No boarding recorded so far. Bus {{bus}}, scheduled for {{time}} at {{stop}}.',
+      detail_dropoff: 'Bus {{bus}}, scheduled for {{time}} at {{stop}}.',
     },
-    pastStop: stage('Bus has passed the stop', 'No scan is recorded so far on bus {{bus}}.'),
+    pastStop: stage('Bus has passed the stop', 'Bus {{bus}}.'),
     onBoard: stage('On the bus since {{time}}', 'Boarded bus {{bus}}{{atPlace}}.'),
     onWrongBus: stage('On another bus since {{time}}', 'Boarded bus {{bus}}{{atPlace}}.'),
     droppedOff: stage('Dropped off at {{time}}', 'Got off bus {{bus}}{{atPlace}}.'),
@@ -53,10 +52,12 @@ export default {
       'Boarded at {{time}}',
       'Bus {{bus}} has finished its route. No drop-off scan is recorded.'
     ),
-    endedUnscanned: stage('Route finished', 'No scan is recorded for this ride on bus {{bus}}.'),
+    endedUnscanned: stage('Route finished', 'Bus {{bus}}.'),
     skipped: stage('Skipped', 'Not expected on bus {{bus}} at {{time}}.'),
     cancelled: stage('Ride cancelled', 'Bus {{bus}} will not come to {{stop}} at {{time}}.'),
   },
+  noScan: 'No scan is recorded.',
+  routeHasNoScans: 'This route has not been reporting scans.',
   warning: {
     late: 'Running {{duration}} late.',
     cancelled: 'This ride was cancelled.',

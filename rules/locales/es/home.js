@@ -32,10 +32,9 @@ export default {
       headline_pickup: 'Autobús en camino',
       headline_dropoff: 'Ruta iniciada',
       detail_pickup: 'Autobús {{bus}}, programado a {{time}}.',
-      detail_dropoff:
-        'Aún no consta que haya subido. Autobús {{bus}}, programado a {{time}} en {{stop}}.',
+      detail_dropoff: 'Autobús {{bus}}, programado a {{time}} en {{stop}}.',
     },
-    pastStop: stage('El autobús ya pasó', 'Por ahora no hay ningún escaneo en el autobús {{bus}}.'),
+    pastStop: stage('El autobús ya pasó', 'Autobús {{bus}}.'),
     onBoard: stage('A bordo desde {{time}}', 'Subió al autobús {{bus}}{{atPlace}}.'),
     onWrongBus: stage('En otro autobús desde {{time}}', 'Subió al autobús {{bus}}{{atPlace}}.'),
     droppedOff: stage('Bajó a {{time}}', 'Bajó del autobús {{bus}}{{atPlace}}.'),
@@ -56,13 +55,12 @@ export default {
       'Subió a {{time}}',
       'El autobús {{bus}} terminó su ruta. No hay escaneo de bajada.'
     ),
-    endedUnscanned: stage(
-      'Ruta terminada',
-      'No hay ningún escaneo de este viaje del autobús {{bus}}.'
-    ),
+    endedUnscanned: stage('Ruta terminada', 'Autobús {{bus}}.'),
     skipped: stage('Omitido', 'No se le espera en el autobús {{bus}} a {{time}}.'),
     cancelled: stage('Viaje cancelado', 'El autobús {{bus}} no pasará por {{stop}} a {{time}}.'),
   },
+  noScan: 'No consta ningún escaneo.',
+  routeHasNoScans: 'Esta ruta no ha estado informando escaneos.',
   warning: {
     late: 'Lleva {{duration}} de retraso.',
     cancelled: 'Este viaje se canceló.',

@@ -8,6 +8,7 @@ import { accessAtom } from '../atoms/session.js';
 import { updateSignIn } from '../cache/device.js';
 import { currentSession } from '../network/api.js';
 import { endSession, openSession } from '../session/lifecycle.js';
+import { revoke } from '../session/revocations.js';
 import { guardedSession, plainSession, unlockPrompt } from '../session/secrets.js';
 import { store } from '../store.js';
 
@@ -29,8 +30,14 @@ export const setBiometricsEnabled = async (biometrics) => {
   return 'done';
 };
 
+/** The refresh token is out of reach, so the server is told with one that can only sign out. */
+const abandonSession = async (reason) => {
+  const token = store.get(signInAtom)?.signOutToken;
+  await Promise.all([endSession(reason), token && revoke(token)]);
+};
+
 const fallBackToSms = async () => {
-  await endSession('biometrics');
+  await abandonSession('biometrics');
   return 'signedOut';
 };
 
@@ -60,4 +67,4 @@ let prompting = null;
 /** @returns {Promise<'unlocked' | 'failed' | 'interrupted' | 'signedOut'>} */
 export const unlock = () => (prompting ??= prompt().finally(() => (prompting = null)));
 
-export const signInBySms = () => endSession(null);
+export const signInBySms = () => abandonSession(null);

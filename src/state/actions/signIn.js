@@ -31,17 +31,19 @@ export const requestCode = async (phone) => {
 export const verifyCode = async (code) => {
   const codeRequest = store.get(codeRequestAtom);
   const body = { phone: codeRequest.phone, code };
-  const { parent, ...tokens } = await send('POST', '/auth/verify', { body }).catch((error) => {
-    if (error.code === 'locked') {
-      const lockedUntil = inSeconds(error.retryAfter);
-      savedCodeRequest.save({ ...codeRequest, resendAt: lockedUntil, lockedUntil });
+  const { parent, signOutToken, ...tokens } = await send('POST', '/auth/verify', { body }).catch(
+    (error) => {
+      if (error.code === 'locked') {
+        const lockedUntil = inSeconds(error.retryAfter);
+        savedCodeRequest.save({ ...codeRequest, resendAt: lockedUntil, lockedUntil });
+      }
+      throw error;
     }
-    throw error;
-  });
+  );
   const session = { ...tokens, parentId: parent.id };
   // The code is spent, so a keychain that fails costs the next launch and not this one.
   await plainSession.write(session).catch(tolerate);
-  await savedSignIn.save(NEW_SIGN_IN);
+  await savedSignIn.save({ ...NEW_SIGN_IN, signOutToken });
   await openSession(session, parent);
   await Promise.all([saveCache(), savedCodeRequest.save(null)]);
 };

@@ -5,7 +5,10 @@ import { byOccurrence } from '../../../rules/rideStatus.js';
 export const pickEntries = (object, test) =>
   Object.fromEntries(Object.entries(object).filter(([key, value]) => test(value, key)));
 
-const sameRoute = (a, b) => a?.name === b.name && a.polyline === b.polyline;
+const sameRoute = (a, b) =>
+  a?.name === b.name &&
+  a.polyline === b.polyline &&
+  a.expectsScan?.boarded === b.expectsScan?.boarded;
 
 /** A route's line is long and serves many rides, so it is held once. */
 export const withRides = (account, incoming) => {

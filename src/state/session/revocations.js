@@ -25,7 +25,7 @@ export const revocations = createTask(async () => {
 });
 
 /** Resolves once the sign-out is stored; it is delivered whenever the server can be reached. */
-export const revoke = async (refreshToken) => {
-  await updateTokens((tokens) => [...tokens, refreshToken]).catch(tolerate);
+export const revoke = async (token) => {
+  await updateTokens((tokens) => [...tokens, token]).catch(tolerate);
   revocations.run();
 };
