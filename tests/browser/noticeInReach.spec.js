@@ -17,6 +17,7 @@ const readFromSettings = async (phone) => {
 test.use({ worldOptions: { settings: FULL_SERVICE } });
 
 test('the full notice opens signed out and offline, and guesses no number', async ({ phone }) => {
+  await phone.open();
   await phone.goOffline();
   await phone.open();
   await phone.button('Safety notice').click();

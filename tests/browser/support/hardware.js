@@ -1,5 +1,5 @@
 /**
- * Runs in the page before the app. It stands in for the notification tray and the dialer, and keeps
+ * Runs in the page before the app. It stands in for the radio, the notification tray and the dialer, and keeps
  * what they were given in localStorage, so that it outlasts a relaunch.
  */
 export const fakeHardware = ({ permission, answer }) => {
@@ -8,7 +8,12 @@ export const fakeHardware = ({ permission, answer }) => {
   const append = (key, item) => write(key, [...read(key, []), item]);
 
   const tray = new Set();
-  window.hardware = { read, tray };
+  window.hardware = { read, write, tray };
+
+  // Around a relaunch, the browser's own offline mode lets a request through.
+  const { fetch } = window;
+  window.fetch = (...request) =>
+    read('offline', false) ? Promise.reject(new TypeError('Failed to fetch')) : fetch(...request);
 
   window.Notification = class {
     static get permission() {

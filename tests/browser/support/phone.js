@@ -29,7 +29,7 @@ export const createPhone = async (browser, server, options) => {
 
   const hosts = [new URL(server.url).host, ...allowedHosts];
   const isForeign = (url) => /^(http|ws)/.test(url.protocol) && !hosts.includes(url.host);
-  const isApiCall = (url) => !isForeign(url) && !isAppFile(url);
+
   await context.route(isForeign, (route) => {
     problems.push(`Contacted ${route.request().url()}`);
     return route.abort();
@@ -49,6 +49,7 @@ export const createPhone = async (browser, server, options) => {
 
   const button = (name) => page.getByRole('button', { name, exact: true });
   const recorded = (key) => page.evaluate((name) => window.hardware.read(name, []), key);
+  const switchRadioOff = (off) => page.evaluate((is) => window.hardware.write('offline', is), off);
   const open = () => page.goto(server.url);
 
   const enterCode = async (phoneNumber) => {
@@ -110,14 +111,13 @@ export const createPhone = async (browser, server, options) => {
       // Chromium takes a page served from disk for a public one, and would keep it from loopback.
       await context.grantPermissions(['local-network-access', 'clipboard-write']);
       await context.route(isAppFile, serveInstalledFile);
-      // Right after a launch, setOffline alone lets a request through.
-      await context.route(isApiCall, (route) => route.abort('internetdisconnected'));
+      await switchRadioOff(true);
       await context.setOffline(true);
       // Going offline leaves an open socket working.
       server.dropSockets();
     },
     goOnline: async () => {
-      await context.unroute(isApiCall);
+      await switchRadioOff(false);
       await context.setOffline(false);
     },
   };
