@@ -1,8 +1,8 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import serveFiles from '@fastify/static';
 import swagger from '@fastify/swagger';
+import helmet from 'helmet';
 import { existsSync } from 'node:fs';
 
 import { SECURITY_SCHEMES } from './access.js';
@@ -47,7 +47,11 @@ const CONTENT_POLICY = {
 
 export const addApi = async (app, context) => {
   const { authRequestsPerMinute, webRoot } = context.config;
-  await app.register(helmet, { contentSecurityPolicy: { directives: CONTENT_POLICY } });
+  // Not by Fastify's plugin, which parses the policy again for every request.
+  const addSecurityHeaders = helmet({ contentSecurityPolicy: { directives: CONTENT_POLICY } });
+  app.addHook('onRequest', (request, reply, done) =>
+    addSecurityHeaders(request.raw, reply.raw, done)
+  );
   // Any origin is safe: credentials travel as bearer tokens, never as cookies.
   await app.register(cors, {
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
