@@ -2,6 +2,7 @@ import { createInstance } from 'i18next';
 
 import en from './locales/en/index.js';
 import es from './locales/es/index.js';
+import { memoize } from './memoize.js';
 
 export const LANGUAGES = ['en', 'es'];
 
@@ -26,10 +27,8 @@ export const translator = (language) => translators[language];
  * As `translator`, for keys that have no plural or context. It takes a fifth of the time, which
  * counts where thousands of alerts are worded at once.
  */
-export const plainTranslator = (language) => (key, values) =>
-  i18n.services.interpolator.interpolate(
-    i18n.getResource(language, 'translation', key) ?? key,
-    values,
-    language,
-    {}
-  );
+export const plainTranslator = memoize((language) => {
+  const templateOf = memoize((key) => i18n.getResource(language, 'translation', key) ?? key);
+  return (key, values) =>
+    i18n.services.interpolator.interpolate(templateOf(key), values, language, {});
+});

@@ -6,23 +6,16 @@ import { fromZonedTime } from 'date-fns-tz';
 
 import { DAY } from './durations.js';
 import { plainTranslator } from './i18n.js';
+import { memoize } from './memoize.js';
 
 export const DATE_LOCALES = { en: enUS, es };
 
-const wallClocks = new Map();
-
 // Building a formatter costs far more than using one, and every alert needs the time.
-const wallClockIn = (timeZone) => {
-  if (!wallClocks.has(timeZone)) {
-    const [numeric, padded] = ['numeric', '2-digit'];
-    const fields = { year: numeric, month: padded, day: padded, hour: padded, minute: padded };
-    wallClocks.set(
-      timeZone,
-      new Intl.DateTimeFormat('en-US', { ...fields, hourCycle: 'h23', timeZone })
-    );
-  }
-  return wallClocks.get(timeZone);
-};
+const wallClockIn = memoize((timeZone) => {
+  const [numeric, padded] = ['numeric', '2-digit'];
+  const fields = { year: numeric, month: padded, day: padded, hour: padded, minute: padded };
+  return new Intl.DateTimeFormat('en-US', { ...fields, hourCycle: 'h23', timeZone });
+});
 
 /** The date (`YYYY-MM-DD`) and time (`HH:MM`) that a zone's clocks show at an instant. */
 export const wallClock = (instant, timezone) => {
@@ -56,11 +49,13 @@ export const formatTimeOfDay = (time, language) => {
 export const formatClock = (instant, { timezone, language }) =>
   formatTimeOfDay(wallClock(instant, timezone).time, language);
 
+const dayFormatter = memoize((language) => {
+  const pattern = plainTranslator(language)('time.dayPattern');
+  return memoize((date) => format(parseISO(date), pattern, { locale: DATE_LOCALES[language] }));
+});
+
 /** `2027-03-12` as "Fri, Mar 12". */
-export const formatDay = (date, language) =>
-  format(parseISO(date), plainTranslator(language)('time.dayPattern'), {
-    locale: DATE_LOCALES[language],
-  });
+export const formatDay = (date, language) => dayFormatter(language)(date);
 
 /** 75 as "1 h 15 min". */
 export const formatMinutes = (total, language) => {

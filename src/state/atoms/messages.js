@@ -4,8 +4,8 @@ import { accountField, pagingAtom } from './account.js';
 import { offlineAtom } from './connection.js';
 import { inForegroundAtom } from './device.js';
 import { outboxItemsAtom } from './queued.js';
+import { memoize } from '../../../rules/memoize.js';
 import { countUnread, markRead } from '../applier/lists.js';
-import { memoize } from '../memoize.js';
 
 export const EMPTY_DRAFT = { body: '', rideId: null };
 

@@ -4,8 +4,8 @@ import { selectAtom } from 'jotai/utils';
 import { accountField, loadsAtom } from './account.js';
 import { outboxItemsAtom, sameItems } from './queued.js';
 import { timezoneAtom } from './session.js';
+import { memoize } from '../../../rules/memoize.js';
 import { addDays, dateIn } from '../../../rules/time.js';
-import { memoize } from '../memoize.js';
 
 /** The rides that are always loaded, in days from today. */
 export const RIDE_WINDOW = { from: -7, to: 31 };

@@ -1,6 +1,6 @@
 import { atom } from 'jotai';
 
-import { memoize } from '../memoize.js';
+import { memoize } from '../../../rules/memoize.js';
 
 export const positionsAtom = atom({});
 

@@ -1,4 +1,4 @@
-/** One result a key, such as an atom for each ride. */
+/** One result a key, kept for good: such as a formatter for each time zone. */
 export const memoize =
   (create, results = new Map()) =>
   (key) => {
