@@ -1,9 +1,8 @@
 import { alertFrame, alertView } from './alertView.js';
 import { newAlert, saveAlerts } from './saveAlerts.js';
 import { SECOND } from '../../rules/durations.js';
-import { visibleAlerts } from '../access/guardianship.js';
-import { distinct } from '../collections.js';
-import { countRows, lockRows, readWithFacts } from '../db/rows.js';
+import { concernsOwnChild, visibleAlerts } from '../access/guardianship.js';
+import { countRows, lockParents, parseFacts } from '../db/rows.js';
 import { transact } from '../db/transact.js';
 import { unreadFrom } from '../dispatch/thread.js';
 import { resendRows } from '../feed/append.js';
@@ -12,30 +11,28 @@ import { Refusal } from '../refusals.js';
 
 export const listAlerts = async ({ db }, parent, query) => {
   const { page } = await pageOf(visibleAlerts(db, parent.id), query, 'alert');
-  return (await readWithFacts(page)).map((alert) => alertView(alert, parent));
+  return parseFacts(await page.selectAll().execute()).map((alert) => alertView(alert, parent));
 };
 
 /** Marks one alert read or, with `andOlder`, all up to it: of one child, where `childId` is given. */
 export const markAlertsRead = (context, parent, { id, andOlder, childId }) =>
   transact(context, async (tx) => {
-    await lockRows(tx.db, 'parents', [parent.id]).select('id').execute();
-    const alerts = visibleAlerts(tx.db, parent.id);
-    const unread = await readWithFacts(
-      alerts
-        .where('number', andOlder ? '<=' : '=', await numberOf(alerts, id, 'alert'))
-        .where('readAt', 'is', null)
-        .$if(Boolean(childId), (query) => query.where('childId', '=', childId))
-    );
-    const readAt = tx.now();
-    await tx.db
+    await lockParents(tx.db, [parent.id]);
+    const number = await numberOf(visibleAlerts(tx.db, parent.id), id, 'alert');
+    const marked = await tx.db
       .updateTable('alerts')
-      .set({ readAt })
-      .where('id', 'in', distinct(unread, 'id'))
+      .set({ readAt: tx.now() })
+      .where('parentId', '=', parent.id)
+      .where('number', andOlder ? '<=' : '=', number)
+      .where('readAt', 'is', null)
+      .where(concernsOwnChild('alerts'))
+      .$if(Boolean(childId), (query) => query.where('childId', '=', childId))
+      .returningAll()
       .execute();
     await resendRows(
       tx,
       parent.id,
-      unread.map((alert) => alertFrame({ ...alert, readAt }, parent))
+      parseFacts(marked).map((alert) => alertFrame(alert, parent))
     );
   });
 

@@ -1,10 +1,20 @@
 import { expectedScans } from './expectedScans.js';
 import { PAST_STOP_MS } from './missingScans.js';
 import { distinct } from '../collections.js';
-import { readWithFacts } from '../db/rows.js';
+import { prepared } from '../db/prepared.js';
+import { parseFacts } from '../db/rows.js';
 import { scheduledInstant } from '../instants.js';
 import { loadPlannedTrips } from '../tracking/plans.js';
 import { missedStopIds, timePastStop } from '../tracking/stopVisits.js';
+
+const loadDropOffs = prepared((db, tripIds) =>
+  db
+    .selectFrom('rideEvents')
+    .select(['scannedTripId', 'facts'])
+    .where('scannedTripId', 'in', [tripIds])
+    .where('type', '=', 'dropped_off')
+    .where('voided', '=', 0)
+);
 
 // A child who steps back off at the school does not mean that the bus has left.
 const findTripsDroppingOff = async (db, rides) => {
@@ -12,13 +22,7 @@ const findTripsDroppingOff = async (db, rides) => {
     ({ direction, statusEvent }) => direction === 'dropoff' && !statusEvent
   );
   if (unscanned.length === 0) return [];
-  const dropOffs = await readWithFacts(
-    db
-      .selectFrom('rideEvents')
-      .where('scannedTripId', 'in', distinct(unscanned, 'tripId'))
-      .where('type', '=', 'dropped_off')
-      .where('voided', '=', 0)
-  );
+  const dropOffs = parseFacts(await loadDropOffs(db, distinct(unscanned, 'tripId')));
   return distinct(
     dropOffs.filter(({ facts }) => !facts.atSchool),
     'scannedTripId'

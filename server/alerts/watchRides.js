@@ -3,12 +3,13 @@ import { loadBuses } from './loadBuses.js';
 import { nextAlarm } from './missingScans.js';
 import { SECOND } from '../../rules/durations.js';
 import { distinct } from '../collections.js';
-import { lockRows } from '../db/rows.js';
+import { prepared } from '../db/prepared.js';
+import { lockTrips } from '../db/rows.js';
 import { transact } from '../db/transact.js';
 import { RideJournal } from '../events/RideJournal.js';
 import { giveWay } from '../turns.js';
 
-const RIDES_PER_TRANSACTION = 50;
+const RIDES_PER_TRANSACTION = 25;
 const RETRY_MS = 3 * SECOND;
 
 const judge = (journal, ride, bus, now) => {
@@ -21,13 +22,18 @@ const judge = (journal, ride, bus, now) => {
   journal.reportToProvider(ride, alarm.type, event);
 };
 
-const dueRides = ({ db, now }) =>
-  db.selectFrom('rides').select(['id', 'tripId']).where('checkAt', '<=', now());
+const dueRides = (db, now) =>
+  db.selectFrom('rides').select(['id', 'tripId']).where('checkAt', '<=', now);
+
+const loadLongestDue = prepared((db, now) =>
+  dueRides(db, now).orderBy('checkAt').limit(RIDES_PER_TRANSACTION)
+);
+const loadStillDue = prepared((db, now, ids) => dueRides(db, now).where('id', 'in', [ids]));
 
 // Whichever node locks the trip first does the work; the next finds nothing due.
 const checkRides = async (tx, candidates) => {
-  await lockRows(tx.db, 'trips', distinct(candidates, 'tripId')).select('id').execute();
-  const due = await dueRides(tx).where('id', 'in', distinct(candidates, 'id')).execute();
+  await lockTrips(tx.db, distinct(candidates, 'tripId'));
+  const due = await loadStillDue(tx.db, tx.now(), distinct(candidates, 'id'));
   const journal = await RideJournal.open(tx, distinct(due, 'id'));
   const buses = await loadBuses(tx, journal.rides);
   for (const ride of journal.rides) {
@@ -61,10 +67,7 @@ const checkOrPutOff = async (context, candidates) => {
  */
 export const watchRides = async (context) => {
   for (;;) {
-    const candidates = await dueRides(context)
-      .orderBy('checkAt')
-      .limit(RIDES_PER_TRANSACTION)
-      .execute();
+    const candidates = await loadLongestDue(context.db, context.now());
     if (candidates.length > 0) await checkOrPutOff(context, candidates);
     if (candidates.length < RIDES_PER_TRANSACTION) return;
     await giveWay();

@@ -3,9 +3,10 @@ import { v7 as newId } from 'uuid';
 import { hashToken, newToken } from './tokens.js';
 import { DAY, MINUTE } from '../../rules/durations.js';
 import { SESSION_IDLE_DAYS } from '../../rules/limits.js';
-import { distinct } from '../collections.js';
+import { distinct, indexBy } from '../collections.js';
+import { gathered } from '../db/gathered.js';
 import { prepared } from '../db/prepared.js';
-import { lockRows } from '../db/rows.js';
+import { lockParents } from '../db/rows.js';
 import { transact } from '../db/transact.js';
 import { requireNotice } from '../parents/notice.js';
 import { parentView, selectParents } from '../parents/parentRows.js';
@@ -60,18 +61,23 @@ export const refreshSession = (context, refreshToken) =>
     return issueTokens(tx, session, refreshToken);
   });
 
-const loadTokenHolder = prepared((db, hash, now) =>
+const loadTokenHolders = prepared((db, hashes, now) =>
   selectParents(db)
     .innerJoin('sessions', 'sessions.parentId', 'parents.id')
     .innerJoin('accessTokens', 'accessTokens.sessionId', 'sessions.id')
-    .select('sessions.id as sessionId')
-    .where('accessTokens.hash', '=', hash)
+    .select(['sessions.id as sessionId', 'accessTokens.hash'])
+    .where('accessTokens.hash', 'in', [hashes])
     .where('accessTokens.expiresAt', '>', now)
 );
 
+const findTokenHolder = gathered(async ({ db, now }, hashes) => {
+  const holders = indexBy(await loadTokenHolders(db, hashes, now()), 'hash');
+  return hashes.map((hash) => holders.get(hash));
+});
+
 /** The parent whose access token this is, with `sessionId` and their provider's settings. */
-export const authenticateParent = async ({ db, now }, accessToken) => {
-  const [parent] = await loadTokenHolder(db, hashToken(accessToken), now());
+export const authenticateParent = async (context, accessToken) => {
+  const parent = await findTokenHolder(context, hashToken(accessToken));
   if (!parent) throw unauthorized();
   return parent;
 };
@@ -94,7 +100,7 @@ export const authenticateSession = async (context, token) => {
  * a parent's last session: the number may have a new holder by now.
  */
 export const endSessions = async (tx, parentIds, { condition, lapsed = false } = {}) => {
-  await lockRows(tx.db, 'parents', parentIds).select('id').execute();
+  await lockParents(tx.db, parentIds);
   await tx.db
     .deleteFrom('sessions')
     .where('parentId', 'in', parentIds)

@@ -1,4 +1,10 @@
-import { CompiledQuery, PostgresDialect, PostgresQueryCompiler } from 'kysely';
+import {
+  CompiledQuery,
+  PostgresAdapter,
+  PostgresDialect,
+  PostgresQueryCompiler,
+  sql,
+} from 'kysely';
 import { randomUUID } from 'node:crypto';
 import pg from 'pg';
 
@@ -17,16 +23,27 @@ class Compiler extends PostgresQueryCompiler {
   }
 }
 
+class Adapter extends PostgresAdapter {
+  /** How `insertRows` passes rows: as one JSON parameter, which the table's own type reads. */
+  manyRows = {
+    name: 'postgres',
+    sourceOf: (table, columns) =>
+      sql`select ${sql.join(columns.map(sql.ref))}
+        from json_populate_recordset(null::${sql.table(table)}, $1)`,
+    parametersOf: (rows) => [JSON.stringify(rows)],
+  };
+}
+
 const statementNames = new Map();
 const COLUMNS_CHANGED = '0A000';
 
 /**
  * Names its statements, so that PostgreSQL may keep their plans: planning a join takes longer than
- * running it. They are few, but for inserts, whose text varies with the number of rows.
+ * running it. They are few, as no statement's text varies with its values.
  */
 class Client extends pg.Client {
   query(text, values) {
-    if (!/^(select|update|delete) /.test(text)) return super.query(text, values);
+    if (!/^(select|insert|update|delete) /.test(text)) return super.query(text, values);
     if (!statementNames.has(text)) statementNames.set(text, randomUUID());
     return super.query({ name: statementNames.get(text), text, values }).catch((error) => {
       // A newer node has migrated a table, and this name would fail from now on.
@@ -62,6 +79,7 @@ export const postgresDialect = (connectionString) => {
   const ignore = () => {};
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
   return Object.assign(new PostgresDialect({ pool, onCreateConnection }), {
+    createAdapter: () => new Adapter(),
     createQueryCompiler: () => new Compiler(),
   });
 };

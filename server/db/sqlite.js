@@ -1,5 +1,12 @@
 import Database from 'better-sqlite3';
-import { CompiledQuery, SqliteDialect, SqliteDriver, SqliteQueryCompiler } from 'kysely';
+import {
+  CompiledQuery,
+  SqliteAdapter,
+  SqliteDialect,
+  SqliteDriver,
+  SqliteQueryCompiler,
+  sql,
+} from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { closeSync, mkdirSync, openSync } from 'node:fs';
 import path from 'node:path';
@@ -35,7 +42,20 @@ class Driver extends SqliteDriver {
   }
 }
 
+class Adapter extends SqliteAdapter {
+  /** How `insertRows` passes rows: the statement for one row is run with each of `runs`. */
+  manyRows = {
+    name: 'sqlite',
+    sourceOf: (table, columns) => sql.raw(`values (${columns.map(() => '?')})`),
+    parametersOf: (rows, columns) => ({
+      runs: rows.map((row) => columns.map((column) => row[column])),
+    }),
+  };
+}
+
 const toBindable = (value) => (Array.isArray(value) ? JSON.stringify(value) : value);
+
+const runsOf = (parameters) => parameters.runs ?? [parameters.map(toBindable)];
 
 /** A statement as Kysely uses it. The binding's own row objects are slow both to make and to read. */
 const toStatement = (statement) => {
@@ -55,8 +75,11 @@ const toStatement = (statement) => {
   return {
     reader,
     source,
-    all: (parameters) => statement.all(parameters.map(toBindable)).map(toRow),
-    run: (parameters) => statement.run(parameters.map(toBindable)),
+    all: (parameters) => runsOf(parameters).flatMap((values) => statement.all(values).map(toRow)),
+    run: (parameters) =>
+      runsOf(parameters)
+        .map((values) => statement.run(values))
+        .at(-1),
   };
 };
 
@@ -87,6 +110,7 @@ const openFile = (file) => {
 export const sqliteDialect = (file) => {
   const config = { database: openFile(file) };
   return Object.assign(new SqliteDialect(config), {
+    createAdapter: () => new Adapter(),
     createDriver: () => new Driver(config),
     createQueryCompiler: () => new Compiler(),
   });

@@ -11,7 +11,7 @@ import {
 import { MINUTE, SECOND } from '../../rules/durations.js';
 import { soundsUrgent } from '../../rules/urgency.js';
 import { findVisibleRide } from '../access/guardianship.js';
-import { lockRows } from '../db/rows.js';
+import { lockParents } from '../db/rows.js';
 import { transact } from '../db/transact.js';
 import { appendFrames } from '../feed/append.js';
 import { numberOf } from '../feed/numberedRows.js';
@@ -54,7 +54,7 @@ const slowAFlood = async ({ db, now }, parentId) => {
 export const sendToDispatch = (context, parent, { id, body, rideId = null }) => {
   requireMessaging(parent);
   return transact(context, async (tx) => {
-    await lockRows(tx.db, 'parents', [parent.id]).select('id').execute();
+    await lockParents(tx.db, [parent.id]);
     const stored = await threadOf(tx.db, parent.id)
       .selectAll()
       .where('id', '=', id)

@@ -1,5 +1,5 @@
 import { distinct } from '../collections.js';
-import { lockRows } from '../db/rows.js';
+import { lockParents } from '../db/rows.js';
 import { resendRows } from '../feed/append.js';
 import { pageOf } from '../feed/numberedRows.js';
 import { boolean, count, instant, object, oneOf, orNull, string } from '../http/schemas.js';
@@ -62,7 +62,7 @@ export const readThread = async ({ db }, parent, query) => {
 
 /** Marks what `sender` wrote in a thread as read by the other side, up to a place in it. */
 export const markThreadRead = async (tx, parentId, sender, through = Number.MAX_SAFE_INTEGER) => {
-  await lockRows(tx.db, 'parents', [parentId]).select('id').execute();
+  await lockParents(tx.db, [parentId]);
   const unread = await unreadFrom(tx.db, parentId, sender)
     .selectAll()
     .where('number', '<=', through)

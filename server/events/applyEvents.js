@@ -6,13 +6,15 @@ import { updateTrips } from './updateTrips.js';
 import { SECOND } from '../../rules/durations.js';
 import { isScan } from '../../rules/eventTypes.js';
 import { distinct, groupBy, indexBy } from '../collections.js';
-import { lockRows } from '../db/rows.js';
+import { prepared } from '../db/prepared.js';
+import { lockRows, lockTrips } from '../db/rows.js';
 
 // A tablet may upload scan by scan: a ride is judged once its scans have paused.
 const SETTLE_MS = 2 * SECOND;
 
-const lockTrips = (db, ids) =>
-  lockRows(db, 'trips', ids).select(['id', 'state', 'activeSince', 'heardAt', 'endedAt']).execute();
+const lockAndReadTrips = prepared((db, ids) =>
+  lockRows(db, 'trips', [ids]).select(['id', 'state', 'activeSince', 'heardAt', 'endedAt'])
+);
 
 const loadRiders = async (db, entries) => {
   if (entries.length === 0) return new Map();
@@ -28,7 +30,7 @@ const loadRiders = async (db, entries) => {
 /** Locks the trips that entries concern, and gives each entry its `withdrawn` event and `rideIds`. */
 const lockAndFindRides = async (db, provider, entries) => {
   const tripIds = entries.flatMap(({ trip, ride }) => [trip.id, ride?.tripId ?? trip.id]);
-  const trips = indexBy(await lockTrips(db, tripIds), 'id');
+  const trips = indexBy(await lockAndReadTrips(db, tripIds), 'id');
   const withdrawn = await findWithdrawn(db, provider, entries);
   if (withdrawn.size > 0) await lockTrips(db, distinct([...withdrawn.values()], 'tripId'));
   const riders = await loadRiders(

@@ -1,7 +1,8 @@
 /** The log of what each provider has posted, under its own ids. */
 import { isScan } from '../../rules/eventTypes.js';
 import { distinct, indexBy } from '../collections.js';
-import { selectOwn } from '../db/rows.js';
+import { prepared } from '../db/prepared.js';
+import { insertNewRows, selectOwn } from '../db/rows.js';
 
 export const isCorrection = ({ type }) => type === 'corrected';
 
@@ -18,7 +19,6 @@ export const findLogged = async (db, provider, entries) => {
 
 /** Gives the entries that were new. The unique key decides, whatever other nodes are doing. */
 export const logNew = async (db, provider, entries) => {
-  if (entries.length === 0) return [];
   const rows = entries.map((entry) => ({
     providerId: provider.id,
     externalId: entry.posted.id,
@@ -28,12 +28,7 @@ export const logNew = async (db, provider, entries) => {
     scannedRideId: isScan(entry) ? entry.ride.id : null,
     voids: isCorrection(entry) ? entry.posted.voids : null,
   }));
-  const stored = await db
-    .insertInto('providerEvents')
-    .values(rows)
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('externalId')
-    .execute();
+  const stored = await insertNewRows(db, 'providerEvents', rows, 'externalId');
   const ids = new Set(distinct(stored, 'externalId'));
   return entries.filter(({ posted }) => ids.has(posted.id));
 };
@@ -49,6 +44,14 @@ export const findWithdrawn = async (db, provider, entries) => {
   return indexBy(rows, 'externalId');
 };
 
+const loadCorrectionsOf = prepared((db, providerId, scanIds) =>
+  db
+    .selectFrom('providerEvents')
+    .selectAll()
+    .where('providerId', '=', providerId)
+    .where('voids', 'in', [scanIds])
+);
+
 /** These entries' corrections, and those that came before their scans, by the scan's id. */
 export const findCorrections = async (db, provider, entries) => {
   const corrections = new Map(
@@ -56,12 +59,7 @@ export const findCorrections = async (db, provider, entries) => {
   );
   const scanIds = postedIds(entries.filter(isScan));
   if (scanIds.length === 0) return corrections;
-  const early = await db
-    .selectFrom('providerEvents')
-    .selectAll()
-    .where('providerId', '=', provider.id)
-    .where('voids', 'in', scanIds)
-    .execute();
+  const early = await loadCorrectionsOf(db, provider.id, scanIds);
   for (const { externalId: id, voids, ...logged } of early) {
     if (!corrections.has(voids)) corrections.set(voids, { ...logged, posted: { id } });
   }

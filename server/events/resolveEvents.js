@@ -1,18 +1,23 @@
 import { findLogged, isCorrection } from './eventLog.js';
 import { isScan } from '../../rules/eventTypes.js';
 import { distinct, groupBy } from '../collections.js';
+import { prepared } from '../db/prepared.js';
 
 export const rejected = (reason, message) => ({ status: 'rejected', reason, message });
 
-const selectOwnTrips = (db, provider) =>
+const selectOwnTrips = (db, providerId) =>
   db
     .selectFrom('trips')
     .select(['trips.id', 'trips.externalId', 'routeId', 'date', 'direction', 'vehicleNumber'])
-    .where('trips.providerId', '=', provider.id);
+    .where('trips.providerId', '=', providerId);
+
+const loadNamedTrips = prepared((db, providerId, externalIds) =>
+  selectOwnTrips(db, providerId).where('trips.externalId', 'in', [externalIds])
+);
 
 const loadTripsOnRoutes = async (db, provider, posted) => {
   if (posted.length === 0) return [];
-  return selectOwnTrips(db, provider)
+  return selectOwnTrips(db, provider.id)
     .innerJoin('routes', 'routes.id', 'trips.routeId')
     .select('routes.externalId as route')
     .where('routes.externalId', 'in', distinct(posted, 'routeId'))
@@ -22,9 +27,7 @@ const loadTripsOnRoutes = async (db, provider, posted) => {
 
 /** Makes a function that gives the trips a posted event names, by id or by route and date. */
 const loadTripFinder = async (db, provider, posted) => {
-  const named = await selectOwnTrips(db, provider)
-    .where('trips.externalId', 'in', distinct(posted, 'tripId'))
-    .execute();
+  const named = await loadNamedTrips(db, provider.id, distinct(posted, 'tripId'));
   const withoutTripId = posted.filter(({ tripId }) => !tripId);
   const onRoutes = await loadTripsOnRoutes(db, provider, withoutTripId);
   const byId = groupBy(named, ({ externalId }) => externalId);
@@ -33,13 +36,11 @@ const loadTripFinder = async (db, provider, posted) => {
     (tripId ? byId.get(tripId) : byDay.get(date + routeId)) ?? [];
 };
 
-/** Each named child's rides on these dates; a child with none still has one empty row. */
-const loadChildRides = async (db, provider, childIds, dates) => {
-  if (childIds.length === 0) return new Map();
-  const rows = await db
+const loadRidesOnDates = prepared((db, providerId, childIds, dates) =>
+  db
     .selectFrom('children')
     .leftJoin('rides', (join) =>
-      join.onRef('rides.childId', '=', 'children.id').on('rides.date', 'in', dates)
+      join.onRef('rides.childId', '=', 'children.id').on('rides.date', 'in', [dates])
     )
     .leftJoin('trips', 'trips.id', 'rides.tripId')
     .select([
@@ -51,10 +52,15 @@ const loadChildRides = async (db, provider, childIds, dates) => {
       'direction',
       'routeId',
     ])
-    .where('children.providerId', '=', provider.id)
-    .where('children.externalId', 'in', childIds)
+    .where('children.providerId', '=', providerId)
+    .where('children.externalId', 'in', [childIds])
     .orderBy('scheduledTime')
-    .execute();
+);
+
+/** Each named child's rides on these dates; a child with none still has one empty row. */
+const loadChildRides = async (db, provider, childIds, dates) => {
+  if (childIds.length === 0) return new Map();
+  const rows = await loadRidesOnDates(db, provider.id, childIds, dates);
   return groupBy(rows, ({ externalId }) => externalId);
 };
 

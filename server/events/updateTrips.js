@@ -6,10 +6,27 @@ import { isScan } from '../../rules/eventTypes.js';
 import { isOver, stateAfter } from '../../rules/rideStatus.js';
 import { endedAt } from '../alerts/missingScans.js';
 import { distinct, groupBy, groupsOf } from '../collections.js';
+import { prepared } from '../db/prepared.js';
 import { requestChecks } from '../rides/checks.js';
 import { endTracking } from '../tracking/endTracking.js';
 
-const SCAN_STAMPS = { boarded: 'lastBoardedAt', dropped_off: 'lastDroppedOffAt' };
+const stamperOf = (column) =>
+  prepared((db, routeId, at, olderThan) =>
+    db
+      .updateTable('routes')
+      .set({ [column]: at })
+      .where('id', '=', routeId)
+      .where((eb) => eb(eb.fn.coalesce(column, eb.lit(0)), '<', olderThan))
+      .returning('id')
+  );
+const STAMPERS = {
+  boarded: stamperOf('lastBoardedAt'),
+  dropped_off: stamperOf('lastDroppedOffAt'),
+};
+
+const saveTrip = prepared((db, id, state, activeSince, heardAt, endedAt) =>
+  db.updateTable('trips').set({ state, activeSince, heardAt, endedAt }).where('id', '=', id)
+);
 
 const afterEvent = (trip, entry) => {
   const { type, at, receivedAt, ride, posted } = entry;
@@ -34,15 +51,9 @@ const stampRoutes = async ({ db }, scans) => {
   const tripIds = [];
   for (const same of groupsOf(scans, ({ type, trip }) => type + trip.routeId)) {
     const [{ type, trip }] = same;
-    const column = SCAN_STAMPS[type];
     const at = Math.max(...distinct(same, 'at'));
-    const { numUpdatedRows } = await db
-      .updateTable('routes')
-      .set({ [column]: at })
-      .where('id', '=', trip.routeId)
-      .where((eb) => eb(eb.fn.coalesce(column, eb.lit(0)), '<', at - HOUR))
-      .executeTakeFirst();
-    if (numUpdatedRows > 0) tripIds.push(...same.map((scan) => scan.trip.id));
+    const stamped = await STAMPERS[type](db, trip.routeId, at, at - HOUR);
+    if (stamped.length > 0) tripIds.push(...same.map((scan) => scan.trip.id));
   }
   return tripIds;
 };
@@ -54,8 +65,7 @@ export const updateTrips = async (tx, provider, { trips, entries, checkAt }) => 
     const before = trips.get(id);
     const after = own.reduce(afterEvent, before);
     if (isDeepStrictEqual(after, before)) continue;
-    const { id: tripId, ...columns } = after;
-    await tx.db.updateTable('trips').set(columns).where('id', '=', tripId).execute();
+    await saveTrip(tx.db, id, after.state, after.activeSince, after.heardAt, after.endedAt);
     if (after.state !== before.state) moved.push(after);
   }
   if (moved.length > 0) tx.signal('tripsChanged', [provider.id]);

@@ -1,12 +1,16 @@
 import { sql } from 'kysely';
 
 import { concernsOwnChild } from '../access/guardianship.js';
+import { groupBy } from '../collections.js';
+import { gathered } from '../db/gathered.js';
 import { prepared } from '../db/prepared.js';
 import { toIso } from '../instants.js';
 import { Refusal } from '../refusals.js';
 import { attachRoutes } from '../rides/rideView.js';
 
 const SYNC_PAGE = 500;
+// A phone that is back after a moment is only this far behind, and shares its read with others.
+const SHORT_GAP = 20;
 
 // Both databases read a JSON object as rows of `key` and `value`.
 const loadPastCursors = prepared((db, cursors, limit) =>
@@ -48,10 +52,24 @@ export const readFrames = async ({ db, now }, cursors, limit) => {
   return frames;
 };
 
+const readShortGap = gathered(async (context, cursors) => {
+  // Of one parent's cursors the last counts, so that must be the lowest.
+  const highestFirst = cursors.toSorted(([, a], [, b]) => b - a);
+  const frames = await readFrames(context, highestFirst, Number.MAX_SAFE_INTEGER);
+  const framesOf = groupBy(frames, ({ parentId }) => parentId);
+  return cursors.map(([id, after]) => (framesOf.get(id) ?? []).filter(({ seq }) => seq > after));
+});
+
+const readGap = (context, { id, feedSeq }, after) => {
+  if (after >= feedSeq) return [];
+  return feedSeq - after <= SHORT_GAP
+    ? readShortGap(context, [id, after])
+    : readFrames(context, [[id, after]], SYNC_PAGE);
+};
+
 /** The reply to `/me/sync`, as JSON text: the frames are already serialised. */
 export const syncFrames = async (context, parent, after) => {
-  const frames =
-    after < parent.feedSeq ? await readFrames(context, [[parent.id, after]], SYNC_PAGE) : [];
+  const frames = await readGap(context, parent, after);
   const isUnbroken = frames.length > 0 && frames.at(-1).seq === after + frames.length;
   if (after !== parent.feedSeq && !isUnbroken) {
     throw new Refusal(410, 'cursor_expired', 'after is no longer in the feed: reload everything.');

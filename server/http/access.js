@@ -6,7 +6,6 @@ import {
 import { matchesSecret } from '../auth/tokens.js';
 import { authenticateProvider } from '../providers/keys.js';
 import { unauthorized } from '../refusals.js';
-import { waitInLine } from '../turns.js';
 
 const bearerOf = ({ headers }) => /^Bearer (\S+)$/i.exec(headers.authorization ?? '')?.[1] ?? '';
 
@@ -22,11 +21,7 @@ const requireSecret = (given, secret) => {
 /** Who may call a route. Every route names one of these; its result is `request.caller`. */
 export const ACCESS = {
   anyone: { security: [], identify: () => null },
-  // Parents come in crowds; a provider's scans do not queue behind them.
-  parent: byBearer('accessToken', async (context, token) => {
-    await waitInLine();
-    return authenticateInformedParent(context, token);
-  }),
+  parent: byBearer('accessToken', authenticateInformedParent),
   parentBeforeNotice: byBearer('accessToken', authenticateParent),
   session: byBearer('accessToken', authenticateSession),
   provider: byBearer('apiKey', (context, key) => authenticateProvider(context, 'apiKeyHash', key)),

@@ -3,7 +3,7 @@ import { parentView, updateParent } from './parentRows.js';
 import { addDays, dateIn } from '../../rules/time.js';
 import { visibleChildren, visibleRides } from '../access/guardianship.js';
 import { distinct } from '../collections.js';
-import { lockRows } from '../db/rows.js';
+import { lockRows, lockTrips } from '../db/rows.js';
 import { transact } from '../db/transact.js';
 import { askToRefresh } from '../feed/append.js';
 import { Refusal } from '../refusals.js';
@@ -16,7 +16,7 @@ const checkActiveRides = async (tx, parent) => {
     .where('rides.date', '>=', addDays(dateIn(tx.now(), parent.timezone), -1))
     .where('rides.state', '=', 'active')
     .execute();
-  await lockRows(tx.db, 'trips', distinct(rides, 'tripId')).select('id').execute();
+  await lockTrips(tx.db, distinct(rides, 'tripId'));
   await requestChecks(tx, (eb) => eb('id', 'in', distinct(rides, 'id')));
 };
 

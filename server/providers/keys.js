@@ -1,13 +1,14 @@
 import { hashToken, newToken } from '../auth/tokens.js';
+import { prepared } from '../db/prepared.js';
 import { unauthorized } from '../refusals.js';
+
+const loaderBy = (column) =>
+  prepared((db, hash) => db.selectFrom('providers').selectAll().where(column, '=', hash));
+const LOADERS = { apiKeyHash: loaderBy('apiKeyHash'), trackerKeyHash: loaderBy('trackerKeyHash') };
 
 /** @param {'apiKeyHash' | 'trackerKeyHash'} column which of the provider's two keys to expect */
 export const authenticateProvider = async ({ db }, column, key) => {
-  const provider = await db
-    .selectFrom('providers')
-    .selectAll()
-    .where(column, '=', hashToken(key))
-    .executeTakeFirst();
+  const [provider] = await LOADERS[column](db, hashToken(key));
   if (!provider) throw unauthorized();
   return provider;
 };

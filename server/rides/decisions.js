@@ -6,7 +6,7 @@ import { isDecisionOpen } from '../../rules/cutoff.js';
 import { dateIn } from '../../rules/time.js';
 import { findVisibleRide, guardiansByChild } from '../access/guardianship.js';
 import { distinct } from '../collections.js';
-import { lockRows, upsertRows } from '../db/rows.js';
+import { lockTrips, upsertRows } from '../db/rows.js';
 import { transact } from '../db/transact.js';
 import { addInboxItems } from '../dispatch/addInboxItems.js';
 import { appendFrames } from '../feed/append.js';
@@ -46,7 +46,7 @@ const announceDecisions = async (tx, rideIds, parentId) => {
 // Read again under the trip's lock, so that the route cannot start between the check and the write.
 const lockRide = async ({ db }, parent, rideId) => {
   const { tripId } = await findVisibleRide(db, parent.id, rideId);
-  await lockRows(db, 'trips', [tripId]).select('id').execute();
+  await lockTrips(db, [tripId]);
   return findVisibleRide(db, parent.id, rideId);
 };
 

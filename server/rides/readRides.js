@@ -3,7 +3,8 @@ import { RIDE_RANGE_MAX_DAYS } from '../../rules/limits.js';
 import { byOccurrence } from '../../rules/rideStatus.js';
 import { daysBetween } from '../../rules/time.js';
 import { findVisibleRide, visibleRides } from '../access/guardianship.js';
-import { readWithFacts } from '../db/rows.js';
+import { prepared } from '../db/prepared.js';
+import { parseFacts } from '../db/rows.js';
 import { invalid } from '../refusals.js';
 
 export const checkDateRange = ({ from, to }) => {
@@ -14,15 +15,18 @@ export const checkDateRange = ({ from, to }) => {
   }
 };
 
-export const listRides = async ({ db, now }, parent, range) => {
-  checkDateRange(range);
-  const rides = await visibleRides(db, parent.id)
-    .where('rides.date', '>=', range.from)
-    .where('rides.date', '<=', range.to)
+const loadRidesBetween = prepared((db, parentId, from, to) =>
+  visibleRides(db, parentId)
+    .where('rides.date', '>=', from)
+    .where('rides.date', '<=', to)
     .orderBy('rides.date')
     .orderBy('scheduledTime')
     .orderBy('rides.id')
-    .execute();
+);
+
+export const listRides = async ({ db, now }, parent, range) => {
+  checkDateRange(range);
+  const rides = await loadRidesBetween(db, parent.id, range.from, range.to);
   return attachRoutes(
     { db, now },
     rides.map((ride) => rideView(ride, parent.id))
@@ -35,8 +39,11 @@ export const readRide = async ({ db, now }, parent, rideId) => {
   return view;
 };
 
-export const loadEvents = (db, rideIds) =>
-  readWithFacts(db.selectFrom('rideEvents').where('rideId', 'in', rideIds));
+const loadEventRows = prepared((db, rideIds) =>
+  db.selectFrom('rideEvents').selectAll().where('rideId', 'in', [rideIds])
+);
+
+export const loadEvents = async (db, rideIds) => parseFacts(await loadEventRows(db, rideIds));
 
 export const listRideEvents = async ({ db }, parent, rideId) => {
   await findVisibleRide(db, parent.id, rideId);

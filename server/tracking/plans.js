@@ -1,5 +1,6 @@
 import { LRUCache } from 'lru-cache';
 
+import { prepared } from '../db/prepared.js';
 import { buildCourse } from '../eta/course.js';
 import { planTrip } from '../eta/timetable.js';
 import { scheduledInstant } from '../instants.js';
@@ -59,5 +60,6 @@ export const withPlans = async (db, trips) => {
   return trips;
 };
 
-export const loadPlannedTrips = async (db, tripIds) =>
-  withPlans(db, await selectTrips(db).where('trips.id', 'in', tripIds).execute());
+const loadTrips = prepared((db, tripIds) => selectTrips(db).where('trips.id', 'in', [tripIds]));
+
+export const loadPlannedTrips = async (db, tripIds) => withPlans(db, await loadTrips(db, tripIds));

@@ -3,12 +3,15 @@ import { SECOND } from '../../rules/durations.js';
 import { APPROACH_MINUTES } from '../../rules/limits.js';
 import { minutesAway } from '../alerts/approaching.js';
 import { PAST_STOP_MS } from '../alerts/missingScans.js';
-import { distinct } from '../collections.js';
-import { lockRows, upsertRows } from '../db/rows.js';
+import { chunk, distinct, entryOf, indexBy } from '../collections.js';
+import { prepared } from '../db/prepared.js';
+import { lockTrips, upsertRows } from '../db/rows.js';
 import { transact } from '../db/transact.js';
 import { requestChecks } from '../rides/checks.js';
+import { giveWay } from '../turns.js';
 
 const SAVE_EVERY_MS = 2 * SECOND;
+const TRIPS_PER_TRANSACTION = 50;
 const [FAR, WELL_PAST] = [APPROACH_MINUTES.max + 1, -1];
 
 /** Each stop's minutes away, from FAR down to WELL_PAST. A fall may make an alert due. */
@@ -22,24 +25,24 @@ const countdownsOf = (trip, track, now) =>
     ])
   );
 
-/** The rides at stops that the bus is now well past, or within some guardian's minutes of. */
-const findAffectedRides = async (db, fallen) => {
-  if (fallen.size === 0) return [];
-  const tripIds = [...fallen.keys()];
-  const rides = await db
+const loadRidesAtStops = prepared((db, tripIds, stopIds) =>
+  db
     .selectFrom('rides')
     .leftJoin('guardianships', 'guardianships.childId', 'rides.childId')
     .leftJoin('parents', 'parents.id', 'guardianships.parentId')
     .select(['rides.id', 'tripId', 'wrongTripId', 'stopId', 'approachMinutes'])
-    .where((eb) => eb('tripId', 'in', tripIds).or('wrongTripId', 'in', tripIds))
-    .where(
-      'stopId',
-      'in',
-      [...fallen.values()].flatMap((stops) => [...stops.keys()])
-    )
-    .execute();
+    .where((eb) => eb('tripId', 'in', [tripIds]).or('wrongTripId', 'in', [tripIds]))
+    .where('stopId', 'in', [stopIds])
+);
+
+/** The rides at stops that the bus is now well past, or within some guardian's minutes of. */
+const findAffectedRides = async (db, fallen) => {
+  if (fallen.length === 0) return [];
+  const byTrip = indexBy(fallen, 'tripId');
+  const stopIds = fallen.flatMap(({ falls }) => [...falls.keys()]);
+  const rides = await loadRidesAtStops(db, [...byTrip.keys()], stopIds);
   return rides.filter(({ tripId, wrongTripId, stopId, approachMinutes }) => {
-    const fall = fallen.get(wrongTripId ?? tripId)?.get(stopId);
+    const fall = byTrip.get(wrongTripId ?? tripId)?.falls.get(stopId);
     return (
       fall && (fall.to === WELL_PAST || (fall.from > approachMinutes && fall.to <= approachMinutes))
     );
@@ -49,7 +52,7 @@ const findAffectedRides = async (db, fallen) => {
 const save = async (tx, tripIds, affected) => {
   const { db, tracks } = tx;
   if (affected.length > 0) {
-    await lockRows(db, 'trips', distinct(affected, 'tripId')).select('id').execute();
+    await lockTrips(db, distinct(affected, 'tripId'));
     await requestChecks(tx, (eb) => eb('id', 'in', distinct(affected, 'id')));
   }
   const active = await db
@@ -69,7 +72,7 @@ const save = async (tx, tripIds, affected) => {
   await upsertRows(db, 'vehiclePositions', rows, {
     key: ['tripId'],
     update: ['recordedAt', 'track'],
-    where: (eb) => eb('excluded.recordedAt', '>=', eb.ref('vehiclePositions.recordedAt')),
+    neverLower: 'recordedAt',
   });
 };
 
@@ -83,40 +86,37 @@ export const createTrackSaver = (context) => {
   const lastSeen = new WeakMap();
   let savedAt = 0;
 
-  return async ({ everything = false } = {}) => {
-    const moved = [...tracks.unsaved.values()].filter(({ id }) => tracks.get(id));
-    const fallen = new Map();
-    const looks = moved.map((trip) => {
-      const track = tracks.get(trip.id);
-      const before = lastSeen.get(trip.plan)?.get(trip.id);
-      const countdowns =
-        before?.track === track ? before.countdowns : countdownsOf(trip, track, now());
-      const falls = [...countdowns]
-        .map(([stopId, to]) => [stopId, { from: before?.countdowns.get(stopId) ?? FAR, to }])
-        .filter(([, { from, to }]) => to < from);
-      if (falls.length > 0) fallen.set(trip.id, new Map(falls));
-      return { trip, track, countdowns };
-    });
+  const lookAt = (trip) => {
+    const track = tracks.get(trip.id);
+    const before = lastSeen.get(trip.plan)?.get(trip.id);
+    const countdowns =
+      before?.track === track ? before.countdowns : countdownsOf(trip, track, now());
+    const falls = [...countdowns]
+      .map(([stopId, to]) => [stopId, { from: before?.countdowns.get(stopId) ?? FAR, to }])
+      .filter(([, { from, to }]) => to < from);
+    return { tripId: trip.id, plan: trip.plan, track, countdowns, falls: new Map(falls) };
+  };
 
+  const saveSome = async (trips, isTime) => {
+    const looks = trips.filter(({ id }) => tracks.get(id)).map(lookAt);
+    const fallen = looks.filter(({ falls }) => falls.size > 0);
     const affected = await findAffectedRides(db, fallen);
-    const isTime = everything || now() - savedAt >= SAVE_EVERY_MS;
-    const toSave = looks.filter(
-      ({ trip }) => isTime || (affected.length > 0 && fallen.has(trip.id))
-    );
-    if (toSave.length > 0)
-      await transact(context, (tx) =>
-        save(
-          tx,
-          toSave.map(({ trip }) => trip.id),
-          affected
-        )
-      );
+    const toSave = isTime ? looks : fallen.filter(() => affected.length > 0);
+    if (toSave.length > 0) {
+      await transact(context, (tx) => save(tx, distinct(toSave, 'tripId'), affected));
+    }
+    for (const { tripId, track } of toSave) {
+      if (tracks.get(tripId) === track) tracks.unsaved.delete(tripId);
+    }
+    for (const look of looks) entryOf(lastSeen, look.plan, () => new Map()).set(look.tripId, look);
+  };
 
-    if (isTime && toSave.length > 0) savedAt = now();
-    for (const { trip, track } of toSave)
-      if (tracks.get(trip.id) === track) tracks.unsaved.delete(trip.id);
-    for (const { trip, ...look } of looks) {
-      lastSeen.set(trip.plan, (lastSeen.get(trip.plan) ?? new Map()).set(trip.id, look));
+  return async ({ everything = false } = {}) => {
+    const isTime = everything || now() - savedAt >= SAVE_EVERY_MS;
+    for (const trips of chunk([...tracks.unsaved.values()], TRIPS_PER_TRANSACTION)) {
+      await saveSome(trips, isTime);
+      if (isTime) savedAt = now();
+      await giveWay();
     }
   };
 };

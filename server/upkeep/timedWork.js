@@ -4,6 +4,7 @@ import { watchRides } from '../alerts/watchRides.js';
 import { endIdleSessions } from '../auth/sessions.js';
 import { createTrackSaver } from '../tracking/saveTracks.js';
 import { completeOverdueTrips } from '../tracking/trackerTrips.js';
+import { giveWay } from '../turns.js';
 
 /** Runs `work` again and again, never twice at once, and lives through its failures. */
 const repeat = ({ now, log }, everyMs, work) => {
@@ -14,6 +15,8 @@ const repeat = ({ now, log }, everyMs, work) => {
     isBusy = true;
     lastRunAt = now();
     running = running
+      // Jobs that fall due together must not all run in one turn, with an alert waiting behind them.
+      .then(giveWay)
       .then(work)
       .catch((error) => log.warn({ err: error }, 'timed work failed'))
       .finally(() => (isBusy = false));
@@ -34,6 +37,7 @@ export const startTimedWork = (context) => {
     repeat(context, 4 * SECOND, () => completeOverdueTrips(context)),
     repeat(context, 0, async () => {
       await saveTracks();
+      await giveWay();
       await watchRides(context);
     }),
     repeat(context, MINUTE, async () => {
