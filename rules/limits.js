@@ -2,6 +2,7 @@ export const MESSAGE_MAX_LENGTH = 1000;
 export const REASON_MAX_LENGTH = 200;
 export const RIDE_RANGE_MAX_DAYS = 93;
 export const BATCH_MAX_ITEMS = 5000;
+export const CHECK_MAX_ITEMS = 500;
 export const PROVIDER_ID_MAX_LENGTH = 64;
 export const NAME_MAX_LENGTH = 200;
 export const ROUTE_MAX_STOPS = 400;

@@ -62,10 +62,7 @@ const tripCall = (steps, tally) => () => {
   };
 };
 
-/**
- * A plan as small roster calls, each a function that makes its body. Guardians come first: only
- * the server knows whether another provider has one of the phones.
- */
+/** A plan as small roster calls, each a function that makes its body. */
 export const callsFor = ({ lists, steps, tally }) => {
   const unsentRoutes = indexBy(itemsOf(lists.routes), 'id');
   const ordered = inSendingOrder(steps).map((changes) => ({

@@ -1,7 +1,14 @@
 import { removePerson, removeTrip, saveRoster } from './changeRoster.js';
+import { checkRoster } from './checkRoster.js';
 import { clearCodeLock, endParentSessions } from './parentSignIn.js';
 import { readRoster } from './readRoster.js';
-import { rosterChangeSchema, rosterCountsSchema, rosterSchema } from './schemas.js';
+import {
+  rosterChangeSchema,
+  rosterCheckReplySchema,
+  rosterCheckSchema,
+  rosterCountsSchema,
+  rosterSchema,
+} from './schemas.js';
 import { date, object, oneOf } from '../http/schemas.js';
 
 const removal = (path, summary, remove) => ({
@@ -22,6 +29,14 @@ export const rosterRoutes = [
     body: rosterChangeSchema,
     reply: rosterCountsSchema,
     handle: (context, { caller, body }) => saveRoster(context, caller, body),
+  },
+  {
+    route: 'POST /provider/roster/check',
+    access: 'provider',
+    summary: 'Ask what stands in the way of a roster change, without making it',
+    body: rosterCheckSchema,
+    reply: rosterCheckReplySchema,
+    handle: (context, { caller, body }) => checkRoster(context, caller, body),
   },
   {
     route: 'GET /provider/roster',

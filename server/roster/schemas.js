@@ -1,4 +1,9 @@
-import { POLYLINE_MAX_LENGTH, ROUTE_MAX_STOPS, TRIP_MAX_RIDERS } from '../../rules/limits.js';
+import {
+  CHECK_MAX_ITEMS,
+  POLYLINE_MAX_LENGTH,
+  ROUTE_MAX_STOPS,
+  TRIP_MAX_RIDERS,
+} from '../../rules/limits.js';
 import {
   batch,
   boolean,
@@ -83,3 +88,7 @@ export const rosterChangeSchema = onlyThese({
 export const rosterCountsSchema = object(
   Object.fromEntries(ROSTER_LISTS.map((key) => [key, count]))
 );
+
+export const rosterCheckSchema = onlyThese({ phones: list(phone, CHECK_MAX_ITEMS) });
+
+export const rosterCheckReplySchema = object({ phonesInUse: list(phone, CHECK_MAX_ITEMS) });

@@ -48,8 +48,9 @@ test('an import cut off after any call is finished by the next, and tells once',
   const dir = rosterFolder({ riders, routes: replacing(',12,', ',14,') });
   const loseFirstReply = {
     ...company.client,
-    post: async (...call) => {
-      await company.client.post(...call);
+    post: async (path, body) => {
+      const reply = await company.client.post(path, body);
+      if (path !== '/provider/roster') return reply;
       throw new Error('cut off');
     },
   };

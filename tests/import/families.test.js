@@ -3,7 +3,6 @@ import { test } from 'node:test';
 
 import { PHONES, startCompany } from './support/company.js';
 import { addingChildren, inTurn, replacing } from './support/folder.js';
-import { createWorld } from '../support/world.js';
 
 const withoutJose = replacing(/^00533.*\n/gm, '');
 
@@ -113,11 +112,4 @@ test("a number's earlier holder is signed out before it gets a child", async (t)
   const bob = await company.signIn(PHONES.renee);
   await company.load();
   assert.equal((await bob.get('/me/children')).status, 401);
-});
-
-test("a phone that another provider's parent holds is named by its row", async (t) => {
-  const company = await startCompany(t);
-  const { phones } = await createWorld(company.server);
-  const riders = replacing('+1 650 555 0103', phones.nora);
-  await refused(company, { riders }, /row 4, column "phone": .*another provider/);
 });

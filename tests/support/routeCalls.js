@@ -47,6 +47,7 @@ export const routeCalls = ({ rideId, alertId, messageId, childId, today }) => {
         ],
       },
     },
+    'POST /provider/roster/check': { body: { phones: ['+12025559999'] } },
     'GET /provider/roster': { query: range },
     'DELETE /provider/trips/:id': { id: 'trip-1' },
     'DELETE /provider/parents/:id': ana,

@@ -1,4 +1,5 @@
 import { Tally } from './Tally.js';
+import { checkPhones } from './checkPhones.js';
 import { changesIn } from './differences.js';
 import { digest } from './ids.js';
 import { planDay } from './planDay.js';
@@ -21,6 +22,7 @@ const nameChange = (term, ...contents) =>
 export const planImport = async ({ sheet, term, today }, { api, findings, progress }) => {
   const stored = await api.readRoster();
   const { parents, children, handedOver } = planFamilies(sheet, stored);
+  await checkPhones(sheet, stored, api);
   findings.throwErrors();
   const { routes, staff, patterns } = planRoutes(sheet, stored);
 

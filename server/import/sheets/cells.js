@@ -3,7 +3,10 @@ import { parsePhoneNumberFromString } from 'libphonenumber-js';
 
 import { textLength } from '../../../rules/limits.js';
 import { isOnEarth } from '../../../rules/places.js';
+import { FORMATS } from '../../http/schemas.js';
 
+// Some countries' numbering plans allow lengths that the server does not.
+const [E164] = FORMATS.phone;
 const SHOWN_MAX_LENGTH = 60;
 const SCIENTIFIC = /^[+-]?\d[.,]?\d*e\+\d+$|^[+-]?\d[.,]\d+e\d+$/i;
 const FULL_WIDTH = /[\uff01-\uff5e]/g;
@@ -28,7 +31,8 @@ export const tidy = (raw) =>
     .replace(/[\p{Bidi_Control}\u200b\ufeff]/gu, '')
     .replace(/\s+/g, ' ')
     .trim()
-    .replace(/^=?"([^"]*)"$|^'(?=[\d+-])/, '$1');
+    .replace(/^=?"([^"]*)"$|^'(?=[\d+-])/, '$1')
+    .trim();
 
 export const readText = (maxLength) => (text) => {
   if (textLength(text) > maxLength) refuse(text, `is longer than ${maxLength} characters.`);
@@ -62,7 +66,7 @@ export const readPhone = (country) => (text) => {
     defaultCountry: country,
     extract: false,
   });
-  if (!phone?.isPossible()) {
+  if (!phone?.isPossible() || !E164.test(phone.number)) {
     refuse(
       text,
       `is not one whole phone number of ${country}. For another country, start it with + or use --country.`

@@ -75,8 +75,17 @@ const gatherGuardians = (children) => {
   return byPhone;
 };
 
-/** The children of riders.csv by id, and their guardians by phone. */
+const phoneCellsOf = (row) =>
+  GUARDIAN_FIELDS.flatMap(({ phone: field }) =>
+    row[field] ? { row, field, phone: row[field] } : []
+  );
+
+/** The children of riders.csv by id, their guardians by phone, and every cell that has a phone. */
 export const gatherFamilies = (riderRows) => {
   const children = gatherChildren(riderRows);
-  return { children, guardians: gatherGuardians(children) };
+  return {
+    children,
+    guardians: gatherGuardians(children),
+    phoneCells: riderRows.flatMap(phoneCellsOf),
+  };
 };

@@ -1,0 +1,68 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { startCompany } from './support/company.js';
+import { adding, inTurn, replacing } from './support/folder.js';
+import { createWorld } from '../support/world.js';
+
+const placesIn = (stderr) => stderr.match(/\w+\.csv, row \d+, column "[\w ]+"/g);
+
+const refusedAt = async (company, edits, places, ...flags) => {
+  const before = await company.roster();
+  const { code, stderr } = await company.tryImport(edits, ...flags);
+  assert.deepEqual([code, placesIn(stderr)], [1, places], stderr);
+  assert.deepEqual(await company.roster(), before);
+  return stderr;
+};
+
+test("a dry run names each cell with another provider's phone, beside other errors", async (t) => {
+  const company = await startCompany(t);
+  const { phones } = await createWorld(company.server);
+  const edits = {
+    stops: replacing('07:31', 'soon'),
+    riders: inTurn(
+      replacing('650-555-0102', phones.ana),
+      replacing('+1 650 555 0103', phones.nora)
+    ),
+  };
+  const places = [
+    'stops.csv, row 3, column "time"',
+    ...[2, 3].map((row) => `riders.csv, row ${row}, column "phone 2"`),
+    ...[4, 5].map((row) => `riders.csv, row ${row}, column "phone"`),
+  ];
+  const stderr = await refusedAt(company, edits, places, '--dry-run');
+  assert.match(stderr, /is registered with another provider/);
+  assert.doesNotMatch(stderr, /Nora|Lincoln/);
+});
+
+test("another provider's phone far down a long sheet saves no guardian", async (t) => {
+  const company = await startCompany(t);
+  const { phones } = await createWorld(company.server);
+  const rider = (id, phone) =>
+    `${id},Sam,Harbor Elementary,Harbor AM,Main & Correas,,Kim,650555${id},Lee,${phone}`;
+  const many = Array.from({ length: 300 }, (_, at) => rider(at + 1000, `415555${at + 1000}`));
+  const riders = adding(...many, rider(2000, phones.nora));
+  await refusedAt(company, { riders }, ['riders.csv, row 306, column "phone 2"']);
+});
+
+test('cells that the server would refuse are named before anything is saved', async (t) => {
+  const company = await startCompany(t);
+  const edits = {
+    routes: replacing('dropoff,12', 'dropoff,=" "'),
+    riders: inTurn(
+      replacing(/(?<=AM.*)650-555-0102/g, '+49 30 1234 5678 90123'),
+      replacing(/(?<=AM.*)\+1 650 555 0103/g, '+49 3012')
+    ),
+  };
+  await refusedAt(company, edits, [
+    'routes.csv, row 3, column "bus"',
+    'riders.csv, row 2, column "phone 2"',
+    'riders.csv, row 4, column "phone"',
+  ]);
+});
+
+test('a route whose stops are all at one place is saved', async (t) => {
+  const company = await startCompany(t);
+  await company.load({ stops: replacing(/37\.\d+,-122\.\d+/g, '37.45,-122.43') });
+  assert.equal((await company.roster()).routes.length, 2);
+});

@@ -1,0 +1,20 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { setUp, statusAndError } from '../support/setUp.js';
+import { createWorld } from '../support/world.js';
+
+const check = (world, body) => world.provider.post('/provider/roster/check', body);
+
+test("a check says which phones are another provider's, and no more", async (t) => {
+  const { server, world } = await setUp(t);
+  const { nora, ana } = (await createWorld(server)).phones;
+  const { body } = await check(world, { phones: [nora, world.phones.ana, '+12025559999', ana] });
+  assert.deepEqual(body, { phonesInUse: [nora, ana] });
+});
+
+test('a check of over 500 phones is refused', async (t) => {
+  const { world } = await setUp(t);
+  const reply = await check(world, { phones: Array(501).fill('+12025559999') });
+  assert.deepEqual(statusAndError(reply), [400, 'invalid']);
+});
