@@ -5,6 +5,8 @@ const ROWS_A_CALL = 2000;
 const ROWS_AN_ITEM = 4;
 const ROWS_AN_ALERT = 10;
 const POLYLINE_A_ROW = 100;
+// Well within the size of a request, however long the stops' names.
+const ROUTE_ROWS_A_STEP = 5000;
 
 const weighItem = ({ stops = [], polyline = '' }) =>
   ROWS_AN_ITEM + stops.length + polyline.length / POLYLINE_A_ROW;
@@ -38,7 +40,13 @@ const weighChange = ({ trip, riderIds, announces }) =>
   (announces ? riderIds.length * ROWS_AN_ALERT : 0);
 
 const weighStep = ({ changes, routes }) =>
-  [...routes.map(weighItem), ...changes.map(weighChange)].reduce((total, rows) => total + rows);
+  [...routes.map(weighItem), ...changes.map(weighChange)].reduce((total, rows) => total + rows, 0);
+
+/** Where children move among very many routes, these do not fit in one call with their trips. */
+const splitOffRoutes = ({ changes, routes }) =>
+  weighStep({ changes: [], routes }) > ROUTE_ROWS_A_STEP
+    ? [...routes.map((route) => ({ changes: [], routes: [route] })), { changes, routes: [] }]
+    : { changes, routes };
 
 const countRideChanges = (changes, { ridesOfChild }) =>
   Object.fromEntries(
@@ -58,17 +66,15 @@ const tripCall = (steps, tally) => () => {
     trips: changes.flatMap(({ trip }) => trip ?? []),
     removeTrips: changes.filter(({ trip }) => !trip).map(({ id }) => id),
     rideChanges: countRideChanges(changes, tally),
-    skipStarted: true,
   };
 };
 
 /** A plan as small roster calls, each a function that makes its body. */
 export const callsFor = ({ lists, steps, tally }) => {
   const unsentRoutes = indexBy(itemsOf(lists.routes), 'id');
-  const ordered = inSendingOrder(steps).map((changes) => ({
-    changes,
-    routes: takeRoutes(changes, unsentRoutes),
-  }));
+  const ordered = inSendingOrder(steps).flatMap((changes) =>
+    splitOffRoutes({ changes, routes: takeRoutes(changes, unsentRoutes) })
+  );
   return [
     ...['parents', 'children', 'staff'].flatMap((list) => listCalls(list, itemsOf(lists[list]))),
     ...pack(ordered, ROWS_A_CALL, weighStep).map((batch) => tripCall(batch, tally)),

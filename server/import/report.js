@@ -6,6 +6,7 @@ const OUTCOMES = ['added', 'changed', 'removed'];
 
 const childLabel = ({ id, firstName }) => `${firstName} (${id})`;
 const parentLabel = ({ displayName, phone }) => `${displayName} (${phone})`;
+const staffLabel = ({ firstName, role }) => `${firstName} (${role})`;
 const inBrackets = (aspects) => (aspects.length > 0 ? ` (${aspects.join(', ')})` : '');
 
 const listSection = (title, changes, label, removals = []) => {
@@ -47,7 +48,7 @@ const sectionsOf = (plan) => {
   );
   return [
     listSection('Routes', lists.routes, ({ name }) => name, endedRoutes(plan)),
-    listSection('Staff', lists.staff, ({ firstName, role }) => `${firstName} (${role})`),
+    listSection('Staff', lists.staff, staffLabel),
     listSection('Guardians', lists.parents, parentLabel, unlinked),
     listSection('Children', lists.children, childLabel, droppedRiders(plan).map(labelChild)),
     tallySection('Trips', tally.tripsOfRoute, String),
@@ -64,6 +65,30 @@ export const describePlan = (plan, limit) =>
       ...lines.slice(0, limit).map((line) => `  ${line}`),
       ...(lines.length > limit ? [`    and ${count(lines.length - limit, 'more', 'more')}`] : []),
     ]);
+
+/** What is held back for a bus that is out, and what to do about it. */
+export const describeWaiting = ({ waiting }) => {
+  const changedIds = new Set(waiting.routes.map(({ item }) => item.id));
+  const lines = [
+    ...waiting.routes.map(
+      ({ item, aspects }) => `${item.name}${inBrackets(aspects)}, with every change to its trips`
+    ),
+    ...[...waiting.routeIds]
+      .filter((id) => !changedIds.has(id))
+      .map((id) => `${id}, with every change to its trips, as children move between these routes`),
+    ...waiting.staff.map(({ item, aspects }) => `${staffLabel(item)}: ${aspects.join(', ')}`),
+    ...waiting.children.map(
+      ({ item, aspects }) =>
+        `${childLabel(item)}: ${aspects.filter((name) => name !== 'guardians').join(', ')}`
+    ),
+  ];
+  if (lines.length === 0) return [];
+  return [
+    'Held back while the bus is out:',
+    ...lines.map((line) => `  ${line}`),
+    'Run the same command again once the bus is in. If it is, end its trip with `schoolbus trip complete ROUTE`.',
+  ];
+};
 
 /** What the import passes over, so that nobody takes it for done. */
 export const describeOmissions = (plan, term, today) => {

@@ -22,6 +22,8 @@ export const rosterApi = (client) => ({
   readRoster: () => patiently(() => client.get(ROSTER)),
   readTrips: async (from, to) =>
     (await patiently(() => client.get(ROSTER, { query: { from, to, only: 'trips' } }))).trips,
+  readRunningTrips: async () =>
+    (await patiently(() => client.get(ROSTER, { query: { only: 'running' } }))).trips,
   findPhonesInUse: (phones) => check(client, 'phones', phones, 'phonesInUse'),
   save: (body) => patiently(() => client.post(ROSTER, body)),
   endSessions: (parentId) =>

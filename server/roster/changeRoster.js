@@ -1,11 +1,12 @@
 import { RosterNews } from './RosterNews.js';
 import { endGuardianships } from './endGuardianships.js';
 import { lockOwn } from './lockOwn.js';
+import { refuseEditsUnderWay } from './runningTrips.js';
 import { saveChildren } from './saveChildren.js';
 import { saveParents } from './saveParents.js';
 import { saveRoutes } from './saveRoutes.js';
 import { saveStaff } from './saveStaff.js';
-import { lockNamedTrips, saveTrips } from './saveTrips.js';
+import { lockNamedTrips, refuseStartedTrips, saveTrips } from './saveTrips.js';
 import { ROSTER_LISTS } from './schemas.js';
 import { lockRows } from '../db/rows.js';
 import { transact } from '../db/transact.js';
@@ -25,13 +26,17 @@ export const saveRoster = async (context, provider, roster) => {
   const saveAll = async (tx, news) => {
     // Before any parent is locked, as a scan takes them in that order.
     const locked = await lockNamedTrips(tx.db, provider, roster);
+    if (roster.refuseStarted) refuseStartedTrips(locked);
+    const edited = {};
     if (roster.parents) await saveParents(tx, provider, roster, news);
-    if (roster.children) await saveChildren(tx, provider, roster, news);
-    if (roster.staff) await saveStaff(tx, provider, roster, news);
-    if (roster.routes) await saveRoutes(tx, provider, roster, news);
+    if (roster.children) edited.children = await saveChildren(tx, provider, roster, news);
+    if (roster.staff) edited.staff = await saveStaff(tx, provider, roster, news);
+    if (roster.routes) edited.routes = await saveRoutes(tx, provider, roster, news);
     if (roster.trips || roster.removeTrips) {
       await saveTrips(tx, provider, { ...roster, locked }, news);
     }
+    // Last, so that it sees any trip that started while the rest was saved.
+    if (roster.refuseStarted) await refuseEditsUnderWay(tx, provider, edited);
   };
   await changeRoster(context, provider, saveAll, roster);
   return Object.fromEntries(ROSTER_LISTS.map((list) => [list, roster[list]?.length ?? 0]));

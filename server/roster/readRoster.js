@@ -1,3 +1,4 @@
+import { isRunning } from './runningTrips.js';
 import { groupBy, groupsOf } from '../collections.js';
 import { checkDateRange } from '../rides/readRides.js';
 
@@ -67,12 +68,14 @@ const readRoutes = async (db, provider, stops) => {
   return routes.map((route) => ({ ...route, stops: stopsOf.get(route.id) ?? [] }));
 };
 
-const readTrips = async (db, provider, { from, to }, stops) => {
-  const inRange = (columns) =>
-    selectListed(db, provider, 'trips', columns)
-      .where('trips.date', '>=', from)
-      .where('trips.date', '<=', to);
-  const trips = await inRange([
+const isBetween =
+  ({ from, to }) =>
+  (eb) =>
+    eb('trips.date', '>=', from).and('trips.date', '<=', to);
+
+const readTrips = async (db, provider, condition, stops) => {
+  const selectTrips = (columns) => selectListed(db, provider, 'trips', columns).where(condition);
+  const trips = await selectTrips([
     'trips.date',
     'direction',
     'vehicleNumber',
@@ -90,7 +93,8 @@ const readTrips = async (db, provider, { from, to }, stops) => {
       'aide.externalId as aideId',
     ])
     .execute();
-  const rides = await inRange(['children.externalId as childId', 'stopId', 'scheduledTime'])
+  const rides = await selectTrips(['children.externalId as childId', 'stopId', 'scheduledTime'])
+    .select((eb) => eb('statusEvent', 'is not', null).as('isScanned'))
     .innerJoin('rides', 'rides.tripId', 'trips.id')
     .innerJoin('children', 'children.id', 'rides.childId')
     .orderBy('rides.id')
@@ -99,10 +103,13 @@ const readTrips = async (db, provider, { from, to }, stops) => {
   const stopIds = new Map(stops.map(({ uuid, id }) => [uuid, id]));
   const atOwnStop = (item) => ({ ...item, stopId: stopIds.get(item.stopId) });
   const ridesOf = groupBy(rides, ({ id }) => id);
+  // A rider's scan on another bus counts too, as it does when the trip is saved.
+  const hasStarted = ({ id, heardAt }) =>
+    heardAt !== null || ridesOf.get(id)?.some(({ isScanned }) => isScanned);
   return trips.map((trip) =>
     withoutNulls({
       ...trip,
-      started: trip.heardAt === null ? null : true,
+      started: hasStarted(trip) ? true : null,
       rides: (ridesOf.get(trip.id) ?? []).map(atOwnStop),
       stopTimes: trip.hasStopTimes ? JSON.parse(trip.timetable).map(atOwnStop) : null,
     })
@@ -110,12 +117,13 @@ const readTrips = async (db, provider, { from, to }, stops) => {
 };
 
 /** The roster in the form that it is posted in; the reply's schema drops the working columns. */
-export const readRoster = async ({ db }, provider, { only, ...range }) => {
+export const readRoster = async ({ db, now }, provider, { only, ...range }) => {
   const hasRange = range.from || range.to;
   if (hasRange) checkDateRange(range);
   const stops = await readStops(db, provider);
-  const trips = hasRange ? await readTrips(db, provider, range, stops) : [];
-  if (only === 'trips') return { parents: [], children: [], staff: [], routes: [], trips };
+  const condition = only === 'running' ? isRunning(now(), provider) : hasRange && isBetween(range);
+  const trips = condition ? await readTrips(db, provider, condition, stops) : [];
+  if (only) return { parents: [], children: [], staff: [], routes: [], trips };
   return {
     parents: await selectListed(db, provider, 'parents', ['phone', 'displayName']).execute(),
     children: await readChildren(db, provider),

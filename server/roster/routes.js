@@ -42,7 +42,7 @@ export const rosterRoutes = [
     route: 'GET /provider/roster',
     access: 'provider',
     summary: 'People and routes, with the trips of some dates',
-    query: object({}, { from: date, to: date, only: oneOf(['trips']) }),
+    query: object({}, { from: date, to: date, only: oneOf(['trips', 'running']) }),
     reply: rosterSchema,
     handle: (context, { caller, query }) => readRoster(context, caller, query),
   },

@@ -8,6 +8,7 @@ const byPair = (links) => new Map(links.map((link) => [link.parentId + link.chil
 const without = (links, others) =>
   [...links].filter(([pair]) => !others.has(pair)).map(([, link]) => link);
 
+/** Gives the ids of the children whose name or school changed. */
 export const saveChildren = async (tx, provider, { children }, news) => {
   const { db } = tx;
   const compared = await compareWithStored(
@@ -45,5 +46,7 @@ export const saveChildren = async (tx, provider, { children }, news) => {
   await insertRows(db, 'guardianships', added);
   await endGuardianships(tx, provider, without(stored, wanted), news);
   news.refreshParents(distinct(added, 'parentId'));
-  news.refreshGuardiansOf(editedIds(compared));
+  const edited = editedIds(compared);
+  news.refreshGuardiansOf(edited);
+  return edited;
 };

@@ -53,7 +53,7 @@ const isOnlyRenamed = ({ stored, row }) =>
 
 const hasMoved = ({ stored, row }) => stored && !isSamePlace(stored, row);
 
-const noteMovedStops = async (db, moved, news) => {
+const noteMovedStops = async (db, moved, news, { refuseStarted }) => {
   if (moved.length === 0) return;
   const rows = moved.map(({ row }) => row);
   const rides = await db
@@ -63,6 +63,9 @@ const noteMovedStops = async (db, moved, news) => {
     .where('routeId', 'in', distinct(rows, 'routeId'))
     .where('trips.date', '>=', news.today)
     .where('stopId', 'in', distinct(rows, 'id'))
+    .$if(Boolean(refuseStarted), (query) =>
+      query.where('heardAt', 'is', null).where('statusEvent', 'is', null)
+    )
     .execute();
   const names = new Map(moved.map(({ stored, row }) => [row.id, [stored.name, row.name]]));
   for (const ride of rides) news.rideChanged(ride, { changes: { stop: names.get(ride.stopId) } });
@@ -80,7 +83,8 @@ const restartTracking = async (tx, provider, routeIds) => {
   if (running.length > 0) tx.signal('tripsChanged', [provider.id]);
 };
 
-export const saveRoutes = async (tx, provider, { routes }, news) => {
+/** Gives the ids of the routes that changed. */
+export const saveRoutes = async (tx, provider, { routes, refuseStarted }, news) => {
   const { db } = tx;
   routes.forEach(checkRoute);
   const compared = await compareWithStored(
@@ -118,8 +122,9 @@ export const saveRoutes = async (tx, provider, { routes }, news) => {
   await upsertRows(db, 'stops', stopRows, { update: STOP_COLUMNS });
 
   const edited = editedIds(compared);
-  if (edited.length === 0) return;
+  if (edited.length === 0) return edited;
   await news.refreshRiders((eb) => eb('routeId', 'in', edited));
-  await noteMovedStops(db, stops.filter(hasMoved), news);
+  await noteMovedStops(db, stops.filter(hasMoved), news, { refuseStarted });
   await restartTracking(tx, provider, reshaped);
+  return edited;
 };

@@ -1,9 +1,10 @@
 import { idsOf, pairWithStored, saveChanged } from './ownRows.js';
 import { resolveTrips } from './resolveTrips.js';
+import { tripStarted } from './runningTrips.js';
 import { saveRides } from './saveRides.js';
 import { distinct } from '../collections.js';
 import { selectOwn } from '../db/rows.js';
-import { Refusal, invalid } from '../refusals.js';
+import { invalid } from '../refusals.js';
 import { erasePositions } from '../tracking/endTracking.js';
 
 /** A rider's scan counts as a start: the trip's own may never have been reported. */
@@ -29,8 +30,12 @@ export const lockNamedTrips = async (db, provider, { trips = [], removeTrips = [
   }));
 };
 
-const tripStarted = ({ externalId }, consequence) =>
-  new Refusal(409, 'trip_started', `Trip "${externalId}" has started, so ${consequence}.`);
+const isOpen = ({ state, hasStarted }) => state === 'scheduled' && !hasStarted;
+
+export const refuseStartedTrips = (locked) => {
+  const closed = locked.find((trip) => !isOpen(trip));
+  if (closed) throw tripStarted(closed, 'it stays as it is');
+};
 
 const checkChanges = (compared, removed) => {
   const started = removed.find(({ hasStarted }) => hasStarted);
@@ -55,8 +60,7 @@ export const saveTrips = async (
   const removing = new Set(removeTrips);
   const both = trips.find(({ id }) => removing.has(id));
   if (both) throw invalid(`removeTrips names "${both.id}", which is also in trips.`);
-  const isInPlay = (stored) =>
-    !stored || !skipStarted || (stored.state === 'scheduled' && !stored.hasStarted);
+  const isInPlay = (stored) => !stored || !skipStarted || isOpen(stored);
 
   // A trip emptied of riders keeps its times, for any scanned child who stays on it.
   const columnsOf = ({ columns }, stored) => ({

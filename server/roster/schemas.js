@@ -76,6 +76,11 @@ export const rosterChangeSchema = onlyThese({
   ...lists,
   removeTrips: batch(id),
   skipStarted: { ...boolean, description: 'Leave trips that have started as they are.' },
+  refuseStarted: {
+    ...boolean,
+    description:
+      'Refuse the call if it names a started or cancelled trip, or changes the route, staff or riders of a running one.',
+  },
   changeId: { ...text(200), description: 'Calls that share it alert about each child once.' },
   changeDone: { ...boolean, description: 'This is the last call with its changeId.' },
   rideChanges: {

@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { startCompany } from './support/company.js';
+import { day, startCompany } from './support/company.js';
 import { adding, inTurn, replacing } from './support/folder.js';
+import { callsFor } from '../../server/import/calls.js';
+import { Tally } from '../../server/import/plan/Tally.js';
 import { createWorld } from '../support/world.js';
 
 const placesIn = (stderr) => stderr.match(/\w+\.csv, row \d+, column "[\w ]+"/g);
@@ -65,4 +67,25 @@ test('a route whose stops are all at one place is saved', async (t) => {
   const company = await startCompany(t);
   await company.load({ stops: replacing(/37\.\d+,-122\.\d+/g, '37.45,-122.43') });
   assert.equal((await company.roster()).routes.length, 2);
+});
+
+test('an imported trip that the API moved to another day is put back', async (t) => {
+  const company = await startCompany(t);
+  await company.load();
+  const before = await company.roster();
+  await company.client.post('/provider/roster', { trips: [{ ...before.trips[0], date: day(5) }] });
+  await company.load();
+  assert.deepEqual(await company.roster(), before);
+});
+
+test('long routes that all pass children on are sent in calls that the server takes', () => {
+  const routes = Array.from({ length: 110 }, (_, id) => ({ id, polyline: '?'.repeat(100_000) }));
+  const step = routes.map(({ id }) => ({ id, routeId: id, trip: { rides: [] }, riderIds: [] }));
+  const lists = { parents: [], children: [], staff: [], routes: routes.map((item) => ({ item })) };
+  const bodies = callsFor({ lists, steps: [step], tally: new Tally() }).map((call) => call());
+  assert.ok(bodies.every((body) => JSON.stringify(body).length < 2 ** 20));
+  assert.deepEqual(
+    [bodies.flatMap((body) => body.routes), bodies.at(-1).trips.length],
+    [routes, 110]
+  );
 });

@@ -2,7 +2,7 @@ import { changesIn, differences } from './differences.js';
 import { tripId, wasImported } from './ids.js';
 import { intoSteps } from './intoSteps.js';
 import { weekdayOf } from '../../../rules/time.js';
-import { groupBy, indexBy } from '../../collections.js';
+import { distinct, groupBy, indexBy } from '../../collections.js';
 
 const isOpen = (trip) => wasImported(trip) && trip.state === 'scheduled' && !trip.started;
 
@@ -37,16 +37,26 @@ const holdBackMoves = (trips, { departed, open, unreachable }) => {
 const hasDeparted = ({ state, started }) =>
   state !== 'cancelled' && (started || state !== 'scheduled');
 
+const isSameRun = (one, other) =>
+  one.vehicleNumber === other.vehicleNumber &&
+  one.direction === other.direction &&
+  one.rides.some(({ childId }) => other.rides.some((ride) => ride.childId === childId));
+
 /** The sheet's trips as far as they can be saved beside the day's `closed` ones, which stay. */
 const keepClearOfClosed = (trips, { open, closed }, tally) => {
   if (closed.length === 0) return trips;
   const closedOfRoute = groupBy(closed, ({ routeId }) => routeId);
+  // A renamed route must not get a second trip for a run that has left: its tracker would start it.
+  const routeIds = new Set(distinct(trips, 'routeId'));
+  const renamed = closed.filter((trip) => hasDeparted(trip) && !routeIds.has(trip.routeId));
   const reachable = [];
   const unreachable = [];
   for (const trip of trips) {
-    const standIn = closedOfRoute
-      .get(trip.routeId)
-      ?.find(({ id, direction }) => id === trip.id || direction === trip.direction);
+    const standIn =
+      closedOfRoute
+        .get(trip.routeId)
+        ?.find(({ id, direction }) => id === trip.id || direction === trip.direction) ??
+      renamed.find((other) => isSameRun(other, trip));
     if (!standIn || open.has(trip.id)) {
       reachable.push(trip);
     } else {
@@ -75,16 +85,17 @@ const compareRides = (before, after, tally) => {
 /**
  * What one date needs, as steps. A step is a list of changes: `trip` is null for a removal,
  * `riderIds` are the children who rode it so far, and `announces` marks the first day on which one
- * of them is affected. Only scheduled trips of an earlier import are changed.
+ * of them is affected. Only scheduled trips of an earlier import are changed, and none of `heldRouteIds`.
  */
-export const planDay = (date, patterns, storedTrips, tally) => {
+export const planDay = (date, patterns, storedTrips, { tally, heldRouteIds }) => {
   const open = indexBy(storedTrips.filter(isOpen), 'id');
   const closed = storedTrips.filter(({ id }) => !open.has(id));
   const wanted = keepClearOfClosed(tripsFor(date, patterns), { open, closed }, tally);
 
   const wantedIds = new Set(wanted.map(({ id }) => id));
-  const removed = [...open.values()].filter(({ id }) => !wantedIds.has(id));
-  const changed = changesIn('trips', [...open.values()], wanted);
+  const isFree = ({ routeId }) => !heldRouteIds.has(routeId);
+  const removed = [...open.values()].filter((trip) => isFree(trip) && !wantedIds.has(trip.id));
+  const changed = changesIn('trips', [...open.values()], wanted.filter(isFree));
   for (const trip of open.values()) tally.riding(trip);
   for (const { routeId } of removed) tally.trip(routeId, 'removed');
   for (const { item, before, aspects } of changed) {

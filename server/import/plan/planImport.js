@@ -1,6 +1,7 @@
 import { Tally } from './Tally.js';
 import { checkPhones } from './checkPhones.js';
 import { changesIn } from './differences.js';
+import { holdBack } from './holdBack.js';
 import { digest } from './ids.js';
 import { planDay } from './planDay.js';
 import { planFamilies } from './planFamilies.js';
@@ -18,14 +19,19 @@ const nameChange = (term, ...contents) =>
     )
   );
 
-/** Compares the sheets with what the server holds. Changes nothing. */
-export const planImport = async ({ sheet, term, today }, { api, findings, progress }) => {
-  const stored = await api.readRoster();
-  const { parents, children, handedOver } = planFamilies(sheet, stored);
-  await checkPhones(sheet, stored, api);
-  findings.throwErrors();
-  const { routes, staff, patterns } = planRoutes(sheet, stored);
+// An imported trip that the API moved to another date goes back to its own, and is not removed.
+const withoutRemovalsOfSaved = (steps) => {
+  const saved = new Set(steps.flat().flatMap(({ trip }) => trip?.id ?? []));
+  return steps
+    .map((step) => step.filter(({ id, trip }) => trip || !saved.has(id)))
+    .filter((step) => step.length > 0);
+};
 
+const planTerm = async (
+  { sheet, term, today, stored, patterns },
+  { api, progress },
+  heldRouteIds
+) => {
   const tally = new Tally();
   const steps = [];
   const ridesADay = Math.max(
@@ -38,24 +44,42 @@ export const planImport = async ({ sheet, term, today }, { api, findings, progre
   for (const dates of spans) {
     const tripsOn = groupBy(await api.readTrips(dates[0], dates.at(-1)), ({ date }) => date);
     for (const date of dates) {
-      const running = term.schoolDays.has(date) ? patterns : [];
+      const due = term.schoolDays.has(date) ? patterns : [];
       if (date < today && tripsOn.has(date)) tally.leftAlone.pastDays += 1;
-      else steps.push(...planDay(date, running, tripsOn.get(date) ?? [], tally));
+      else steps.push(...planDay(date, due, tripsOn.get(date) ?? [], { tally, heldRouteIds }));
     }
     advance();
   }
+  return { tally, steps: withoutRemovalsOfSaved(steps) };
+};
 
-  const lists = Object.fromEntries(
+/** Compares the sheets with what the server holds. Changes nothing. */
+export const planImport = async ({ sheet, term, today }, tools) => {
+  const { api, findings } = tools;
+  const stored = await api.readRoster();
+  const { parents, children, handedOver } = planFamilies(sheet, stored);
+  await checkPhones(sheet, stored, api);
+  findings.throwErrors();
+  const { routes, staff, patterns } = planRoutes(sheet, stored);
+  const changes = Object.fromEntries(
     Object.entries({ parents, children, staff, routes }).map(([list, wanted]) => [
       list,
       changesIn(list, stored[list], wanted),
     ])
   );
+
+  const subject = { sheet, term, today, stored, patterns };
+  const whole = await planTerm(subject, tools, new Set());
+  const { lists, waiting } = holdBack(changes, whole.steps, await api.readRunningTrips());
+  // Only the whole term shows which routes must wait together.
+  const { tally, steps } =
+    waiting.routeIds.size > 0 ? await planTerm(subject, tools, waiting.routeIds) : whole;
   return {
     sheet,
     routes,
     stored,
     lists,
+    waiting,
     handedOver,
     steps,
     tally,

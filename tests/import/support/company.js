@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 
 import { rosterFolder } from './folder.js';
 import { addDays, dateIn, weekdayOf } from '../../../rules/time.js';
@@ -37,6 +38,13 @@ export const startCompany = async (t) => {
     server,
     client,
     tryImport,
+    /** Posts an event for a route's trip on the term's first day. */
+    report: async (type, routeId, more) => {
+      const at = new Date(server.clock.now()).toISOString();
+      const events = [{ id: randomUUID(), type, routeId, date: day(0), at, ...more }];
+      const { results } = await client.post('/provider/events', { events });
+      assert.equal(results[0].status, 'accepted');
+    },
     run: (...args) => runCommand(args, { env }),
     roster: (query = TERM) => client.get('/provider/roster', { query }),
 
