@@ -51,6 +51,7 @@ program
   .option('--country <code>', 'country of phone numbers typed without +', 'US')
   .option('--dry-run', 'show what would be added, changed and removed, and change nothing')
   .option('--allow-removals', 'go ahead even if over a tenth of the riders are removed')
+  .option('--allow-swap', 'correct an earlier import that had latitude and longitude swapped')
   .action(run('import'));
 
 program

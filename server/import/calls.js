@@ -59,9 +59,11 @@ const countRideChanges = (changes, { ridesOfChild }) =>
       .filter(([, total]) => total > 0)
   );
 
-const tripCall = (steps, tally) => () => {
+const tripCall = (steps, tally, leavingChildren) => () => {
   const changes = steps.flatMap((step) => step.changes);
+  const riderIds = new Set(changes.flatMap((change) => change.riderIds));
   return {
+    leavingChildren: leavingChildren.filter((id) => riderIds.has(id)),
     routes: steps.flatMap(({ routes }) => routes),
     trips: changes.flatMap(({ trip }) => trip ?? []),
     removeTrips: changes.filter(({ trip }) => !trip).map(({ id }) => id),
@@ -70,14 +72,21 @@ const tripCall = (steps, tally) => () => {
 };
 
 /** A plan as small roster calls, each a function that makes its body. */
-export const callsFor = ({ lists, steps, tally }) => {
+export const callsFor = ({ lists, steps, tally, leaving }) => {
   const unsentRoutes = indexBy(itemsOf(lists.routes), 'id');
   const ordered = inSendingOrder(steps).flatMap((changes) =>
     splitOffRoutes({ changes, routes: takeRoutes(changes, unsentRoutes) })
   );
   return [
     ...['parents', 'children', 'staff'].flatMap((list) => listCalls(list, itemsOf(lists[list]))),
-    ...pack(ordered, ROWS_A_CALL, weighStep).map((batch) => tripCall(batch, tally)),
+    ...pack(ordered, ROWS_A_CALL, weighStep).map((batch) =>
+      tripCall(batch, tally, distinct(leaving, 'id'))
+    ),
     ...listCalls('routes', [...unsentRoutes.values()]),
+    // Last, so that their guardians have been told.
+    ...listCalls(
+      'children',
+      leaving.map((child) => ({ ...child, parentIds: [] }))
+    ),
   ];
 };

@@ -1,13 +1,20 @@
 import { indexBy } from '../collections.js';
 import { count } from './count.js';
-import { droppedRiders, endedGuardianships, endedRoutes } from './plan/losses.js';
+import { endedGuardianships, endedRoutes, removedChildren } from './plan/losses.js';
 
+const NAMED_IN_A_NOTE = 10;
 const OUTCOMES = ['added', 'changed', 'removed'];
 
 const childLabel = ({ id, firstName }) => `${firstName} (${id})`;
 const parentLabel = ({ displayName, phone }) => `${displayName} (${phone})`;
 const staffLabel = ({ firstName, role }) => `${firstName} (${role})`;
 const inBrackets = (aspects) => (aspects.length > 0 ? ` (${aspects.join(', ')})` : '');
+
+const nameSome = (children) => {
+  const names = children.slice(0, NAMED_IN_A_NOTE).map(childLabel).join(', ');
+  const others = children.length - NAMED_IN_A_NOTE;
+  return others > 0 ? `${names} and ${count(others, 'more', 'more')}` : names;
+};
 
 const listSection = (title, changes, label, removals = []) => {
   const added = changes.filter(({ before }) => !before);
@@ -42,7 +49,10 @@ const sectionsOf = (plan) => {
   const parents = indexBy(stored.parents, 'id');
   const children = indexBy([...stored.children, ...lists.children.map(({ item }) => item)], 'id');
   const labelChild = (id) => childLabel(children.get(id) ?? { id, firstName: 'Child' });
-  const unlinked = endedGuardianships(plan).map(
+  const parted = plan.leaving.flatMap((child) =>
+    child.parentIds.map((parentId) => ({ child, parentId }))
+  );
+  const unlinked = [...endedGuardianships(plan), ...parted].map(
     ({ child, parentId }) =>
       `${parentLabel(parents.get(parentId))} no longer sees ${childLabel(child)}`
   );
@@ -50,7 +60,7 @@ const sectionsOf = (plan) => {
     listSection('Routes', lists.routes, ({ name }) => name, endedRoutes(plan)),
     listSection('Staff', lists.staff, staffLabel),
     listSection('Guardians', lists.parents, parentLabel, unlinked),
-    listSection('Children', lists.children, childLabel, droppedRiders(plan).map(labelChild)),
+    listSection('Children', lists.children, childLabel, removedChildren(plan).map(labelChild)),
     tallySection('Trips', tally.tripsOfRoute, String),
     tallySection('Rides', tally.ridesOfChild, labelChild),
   ];
@@ -86,7 +96,7 @@ export const describeWaiting = ({ waiting }) => {
   return [
     'Held back while the bus is out:',
     ...lines.map((line) => `  ${line}`),
-    'Run the same command again once the bus is in. If it is, end its trip with `schoolbus trip complete ROUTE`.',
+    'Run the same command again once the bus is in. If it already is, end its trip with `schoolbus trip complete ROUTE`.',
   ];
 };
 
@@ -94,8 +104,8 @@ export const describeWaiting = ({ waiting }) => {
 export const describeOmissions = (plan, term, today) => {
   const { leftAlone } = plan.tally;
   return [
-    droppedRiders(plan).length > 0 &&
-      'Guardians still see the name and history of a removed child, until DELETE /provider/children/:id.',
+    plan.staying.length > 0 &&
+      `Not in the sheet, but still seen by their guardians: ${nameSome(plan.staying)}. They have rides that this import leaves alone; import again once those are over.`,
     leftAlone.started > 0 &&
       `Left as they are: ${count(leftAlone.started, 'trip')} already started or cancelled.`,
     leftAlone.foreign > 0 &&

@@ -34,7 +34,7 @@ const saveAroundBuses = async (plan, planAgain, tools, plans = 1) => {
 /**
  * `schoolbus import`: makes the provider's roster for a term agree with the sheets in `dir`.
  *
- * @param {{from, to, except?, country?, dryRun?, allowRemovals?}} options as typed
+ * @param {{from, to, except?, country?, dryRun?, allowRemovals?, allowSwap?}} options as typed
  */
 export const runImport = async (dir, options, { client, out }) => {
   const print = (lines) => out.write(lines.map((line) => `${plainText(line)}\n`).join(''));
@@ -44,7 +44,7 @@ export const runImport = async (dir, options, { client, out }) => {
   const { name, timezone } = await tools.api.readSettings();
   const today = dateIn(Date.now(), timezone);
   const sheet = readFolder(dir, { country: options.country, timezone }, tools.findings);
-  const makePlan = () => planImport({ sheet, term, today }, tools);
+  const makePlan = () => planImport({ sheet, term, today, allowSwap: options.allowSwap }, tools);
   const plan = await makePlan();
 
   const heavyLoss = options.allowRemovals ? null : describeHeavyLoss(plan);

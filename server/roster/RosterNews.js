@@ -1,5 +1,6 @@
 import { v7 as newId } from 'uuid';
 
+import { asParting } from './partingAlerts.js';
 import { dateIn } from '../../rules/time.js';
 import { guardiansByChild } from '../access/guardianship.js';
 import { asReader, newAlert, saveAlerts } from '../alerts/saveAlerts.js';
@@ -61,7 +62,7 @@ export class RosterNews {
     if (isToFinish) this.#rideChanges.push({ ...ride, facts });
   }
 
-  async tell({ changeId, changeDone, rideChanges = {} } = {}) {
+  async tell({ changeId, changeDone, rideChanges = {}, leavingChildren } = {}) {
     const { db } = this.#tx;
     await lockRows(db, 'trips', distinct(this.#rideChanges, 'tripId')).select('id').execute();
     const guardians = await guardiansByChild(db, [...this.#childIds]);
@@ -72,7 +73,8 @@ export class RosterNews {
     await this.#tellOfChanges(changes.filter(({ facts }) => !facts.removed));
     await this.#tellOfRemovals(
       changes.filter(({ facts }) => facts.removed),
-      guardians
+      guardians,
+      new Set(leavingChildren)
     );
     if (changeDone) {
       await db
@@ -102,7 +104,12 @@ export class RosterNews {
       const ridesChanged = Object.hasOwn(totals, externalId)
         ? totals[externalId]
         : distinct(own, 'id').length;
-      return { ...own[0], childName: firstName, facts: { ...factsOfFirst(own), ridesChanged } };
+      return {
+        ...own[0],
+        childName: firstName,
+        childExternalId: externalId,
+        facts: { ...factsOfFirst(own), ridesChanged },
+      };
     });
   }
 
@@ -119,7 +126,7 @@ export class RosterNews {
   }
 
   // The ride is gone, so its alert stands alone.
-  #tellOfRemovals(removals, guardians) {
+  #tellOfRemovals(removals, guardians, leaving) {
     const type = 'schedule_changed';
     const alerts = removals.flatMap((ride) => {
       const event = {
@@ -129,9 +136,10 @@ export class RosterNews {
         childId: ride.childId,
         facts: { ...rideFacts(ride), ...ride.facts },
       };
+      const told = leaving.has(ride.childExternalId) ? asParting(event) : event;
       return (guardians.get(ride.childId) ?? [])
         .filter(({ mutedTypes }) => !mutedTypes.includes(type))
-        .map((guardian) => newAlert(this.#tx, asReader(guardian, this.#provider), event));
+        .map((guardian) => newAlert(this.#tx, asReader(guardian, this.#provider), told));
     });
     return saveAlerts(this.#tx, alerts);
   }

@@ -1,6 +1,7 @@
 import { RosterNews } from './RosterNews.js';
 import { endGuardianships } from './endGuardianships.js';
 import { lockOwn } from './lockOwn.js';
+import { erasePartingAlerts } from './partingAlerts.js';
 import { refuseEditsUnderWay } from './runningTrips.js';
 import { saveChildren } from './saveChildren.js';
 import { saveParents } from './saveParents.js';
@@ -62,6 +63,7 @@ export const removePerson = (context, provider, table, externalId) =>
       .execute();
     await endGuardianships(tx, provider, links, news);
     await keepInboxItems(tx.db, column, id);
+    if (table === 'children') await erasePartingAlerts(tx, id);
     await tx.db.deleteFrom(table).where('id', '=', id).execute();
     if (table === 'parents') tx.signal('sessionsEnded', [id]);
   });

@@ -83,6 +83,11 @@ export const rosterChangeSchema = onlyThese({
   },
   changeId: { ...text(200), description: 'Calls that share it alert about each child once.' },
   changeDone: { ...boolean, description: 'This is the last call with its changeId.' },
+  leavingChildren: {
+    ...batch(id),
+    description:
+      'Children who will lose their guardians: the alert of their removed rides outlasts that.',
+  },
   rideChanges: {
     type: 'object',
     additionalProperties: count,
@@ -94,6 +99,12 @@ export const rosterCountsSchema = object(
   Object.fromEntries(ROSTER_LISTS.map((key) => [key, count]))
 );
 
-export const rosterCheckSchema = onlyThese({ phones: list(phone, CHECK_MAX_ITEMS) });
+export const rosterCheckSchema = onlyThese({
+  phones: list(phone, CHECK_MAX_ITEMS),
+  childIds: list(id, CHECK_MAX_ITEMS),
+});
 
-export const rosterCheckReplySchema = object({ phonesInUse: list(phone, CHECK_MAX_ITEMS) });
+export const rosterCheckReplySchema = object({
+  phonesInUse: list(phone, CHECK_MAX_ITEMS),
+  ridesToCome: list(object({ childId: id, rides: count }), CHECK_MAX_ITEMS),
+});

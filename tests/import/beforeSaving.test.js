@@ -63,6 +63,17 @@ test('cells that the server would refuse are named before anything is saved', as
   ]);
 });
 
+test('a whole file swapped against the stops imported before needs --allow-swap', async (t) => {
+  const company = await startCompany(t);
+  await company.client.patch('/provider/settings', { timezone: 'Europe/Rome' });
+  const inSicily = replacing('-122.', '15.');
+  await company.load({ stops: inSicily });
+  const swapped = { stops: inTurn(inSicily, replacing('lat,lng', 'lng,lat')) };
+  const places = [2, 3, 4, 5, 6, 7, 8, 9].map((row) => `stops.csv, row ${row}, column "lat"`);
+  assert.match(await refusedAt(company, swapped, places), /swapped: .* around 37.46/);
+  assert.match(await company.load(swapped, '--allow-swap'), /Routes: 0 added, 2 changed/);
+});
+
 test('a route whose stops are all at one place is saved', async (t) => {
   const company = await startCompany(t);
   await company.load({ stops: replacing(/37\.\d+,-122\.\d+/g, '37.45,-122.43') });
@@ -82,7 +93,9 @@ test('long routes that all pass children on are sent in calls that the server ta
   const routes = Array.from({ length: 110 }, (_, id) => ({ id, polyline: '?'.repeat(100_000) }));
   const step = routes.map(({ id }) => ({ id, routeId: id, trip: { rides: [] }, riderIds: [] }));
   const lists = { parents: [], children: [], staff: [], routes: routes.map((item) => ({ item })) };
-  const bodies = callsFor({ lists, steps: [step], tally: new Tally() }).map((call) => call());
+  const bodies = callsFor({ lists, steps: [step], tally: new Tally(), leaving: [] }).map((call) =>
+    call()
+  );
   assert.ok(bodies.every((body) => JSON.stringify(body).length < 2 ** 20));
   assert.deepEqual(
     [bodies.flatMap((body) => body.routes), bodies.at(-1).trips.length],

@@ -47,7 +47,7 @@ export const routeCalls = ({ rideId, alertId, messageId, childId, today }) => {
         ],
       },
     },
-    'POST /provider/roster/check': { body: { phones: ['+12025559999'] } },
+    'POST /provider/roster/check': { body: { phones: ['+12025559999'], childIds: ['maya'] } },
     'GET /provider/roster': { query: range },
     'DELETE /provider/trips/:id': { id: 'trip-1' },
     'DELETE /provider/parents/:id': ana,

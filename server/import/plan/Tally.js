@@ -17,6 +17,8 @@ export class Tally {
   ridesOfChild = new Map();
   /** The directions in which each child rode before this import. */
   directionsOfRider = new Map();
+  /** Those on any imported trip of the term, past and started ones too. */
+  importedRiders = new Set();
   firstChangeOfChild = new Map();
   leftAlone = { started: 0, foreign: 0, pastDays: 0 };
 

@@ -29,4 +29,5 @@ export const newGuardianId = () => `${PREFIX}${randomUUID()}`;
 
 export const tripId = (routeId, date) => fit(`${PREFIX}${date}:${routeId}`);
 
-export const wasImported = (trip) => trip.id.startsWith(PREFIX);
+/** For a trip or a guardian. */
+export const wasImported = ({ id }) => id.startsWith(PREFIX);

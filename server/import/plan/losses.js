@@ -5,8 +5,16 @@ const SHARE_WITHOUT_ASKING = 0.1;
 const FEW_FAMILIES = 5;
 
 /** The ids of children who had rides to come and are not in the sheet. */
-export const droppedRiders = ({ sheet, tally }) =>
+const droppedRiders = ({ sheet, tally }) =>
   [...tally.directionsOfRider.keys()].filter((id) => !sheet.children.has(id));
+
+/** The ids of children who are not in the sheet, and now lose rides or their guardians. */
+export const removedChildren = (plan) => [
+  ...new Set([
+    ...droppedRiders(plan).filter((id) => plan.tally.ridesOfChild.has(id)),
+    ...plan.leaving.map(({ id }) => id),
+  ]),
+];
 
 /** The ids of routes that had trips to come and are not in the sheet. */
 export const endedRoutes = ({ routes, tally }) => {
@@ -24,7 +32,7 @@ export const endedGuardianships = ({ lists }) =>
 
 /** Says why the sheets look cut short or filtered, or gives null. */
 export const describeHeavyLoss = (plan) => {
-  const { sheet, stored, tally } = plan;
+  const { sheet, stored, tally, leaving } = plan;
   const riders = tally.directionsOfRider.size;
   const dropped = droppedRiders(plan).length;
   if (dropped > riders * SHARE_WITHOUT_ASKING) {
@@ -32,6 +40,11 @@ export const describeHeavyLoss = (plan) => {
   }
 
   const isMany = (some, all) => some > Math.max(all * SHARE_WITHOUT_ASKING, FEW_FAMILIES);
+  const followed = stored.children.filter(({ parentIds }) => parentIds.length > 0).length;
+  if (isMany(leaving.length, followed)) {
+    return `This takes ${leaving.length} of ${followed} children from their guardians, which is over a tenth.`;
+  }
+
   const seated = new Set(sheet.seats.map(({ route, childId }) => `${route.direction} ${childId}`));
   const stranded = [...tally.directionsOfRider].filter(([id, directions]) =>
     [...directions].some((direction) => !seated.has(`${direction} ${id}`))

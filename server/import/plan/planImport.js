@@ -2,12 +2,14 @@ import { Tally } from './Tally.js';
 import { checkPhones } from './checkPhones.js';
 import { changesIn } from './differences.js';
 import { holdBack } from './holdBack.js';
-import { digest } from './ids.js';
+import { digest, wasImported } from './ids.js';
 import { planDay } from './planDay.js';
 import { planFamilies } from './planFamilies.js';
+import { planLeavers } from './planLeavers.js';
 import { planRoutes } from './planRoutes.js';
 import { RIDE_RANGE_MAX_DAYS } from '../../../rules/limits.js';
 import { groupBy, pack } from '../../collections.js';
+import { checkAgainstStored } from '../sheets/checkPlaces.js';
 
 const RIDES_A_READ = 10_000;
 
@@ -42,7 +44,11 @@ const planTerm = async (
   const spans = pack(term.dates, RIDES_A_READ, () => ridesADay);
   const advance = progress('Comparing', spans.length);
   for (const dates of spans) {
-    const tripsOn = groupBy(await api.readTrips(dates[0], dates.at(-1)), ({ date }) => date);
+    const trips = await api.readTrips(dates[0], dates.at(-1));
+    for (const { rides } of trips.filter(wasImported)) {
+      for (const { childId } of rides) tally.importedRiders.add(childId);
+    }
+    const tripsOn = groupBy(trips, ({ date }) => date);
     for (const date of dates) {
       const due = term.schoolDays.has(date) ? patterns : [];
       if (date < today && tripsOn.has(date)) tally.leftAlone.pastDays += 1;
@@ -54,10 +60,11 @@ const planTerm = async (
 };
 
 /** Compares the sheets with what the server holds. Changes nothing. */
-export const planImport = async ({ sheet, term, today }, tools) => {
+export const planImport = async ({ sheet, term, today, allowSwap }, tools) => {
   const { api, findings } = tools;
   const stored = await api.readRoster();
   const { parents, children, handedOver } = planFamilies(sheet, stored);
+  if (!allowSwap) checkAgainstStored(sheet.routes, stored.routes);
   await checkPhones(sheet, stored, api);
   findings.throwErrors();
   const { routes, staff, patterns } = planRoutes(sheet, stored);
@@ -70,7 +77,8 @@ export const planImport = async ({ sheet, term, today }, tools) => {
 
   const subject = { sheet, term, today, stored, patterns };
   const whole = await planTerm(subject, tools, new Set());
-  const { lists, waiting } = holdBack(changes, whole.steps, await api.readRunningTrips());
+  const running = await api.readRunningTrips();
+  const { lists, waiting } = holdBack(changes, whole.steps, running);
   // Only the whole term shows which routes must wait together.
   const { tally, steps } =
     waiting.routeIds.size > 0 ? await planTerm(subject, tools, waiting.routeIds) : whole;
@@ -80,6 +88,7 @@ export const planImport = async ({ sheet, term, today }, tools) => {
     stored,
     lists,
     waiting,
+    ...(await planLeavers({ sheet, stored, tally, running }, api)),
     handedOver,
     steps,
     tally,

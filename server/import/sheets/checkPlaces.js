@@ -44,12 +44,13 @@ const middleOf = (stops) => {
 };
 
 const checkDistance = (stop, metresFrom, reach, what) => {
-  if (metresFrom(stop) <= reach) return;
+  if (metresFrom(stop) <= reach) return true;
   if (metresFrom(swapped(stop)) <= reach) reportSwapped(stop);
   else {
     const place = `${stop.lat}, ${stop.lng}`;
     stop.error('lat', `${place} is far from ${what}. Check lat and lng, and their signs.`);
   }
+  return false;
 };
 
 const distanceFromLine = (encoded) => {
@@ -61,6 +62,7 @@ const distanceFromLine = (encoded) => {
 /**
  * Reports a route's stops that cannot be where the sheet puts them. Where both numbers are in
  * range, a swap shows against the time zone, the route's line or its other stops.
+ * Gives the stops that passed.
  */
 export const checkPlaces = (route, timezone) => {
   const plausible = [];
@@ -76,7 +78,7 @@ export const checkPlaces = (route, timezone) => {
   const measure = route.polyline
     ? [distanceFromLine(route.polyline), LINE_REACH_METRES, "the route's polyline"]
     : [(stop) => metresBetween(middle, stop), ROUTE_REACH_METRES, "the route's other stops"];
-  for (const stop of plausible) checkDistance(stop, ...measure);
+  return plausible.filter((stop) => checkDistance(stop, ...measure));
 };
 
 /** A whole sheet without its minus signs agrees with itself, but not with the time zone. */
@@ -85,6 +87,24 @@ export const noteDistantZone = (stops, timezone, findings) => {
   if (degreesFromZone(middle, timezone) > FAR_FROM_ZONE_DEGREES) {
     findings.note(
       `The stops, around longitude ${middle.lng}, lie far from the provider's time zone (${timezone}). Check the zone, and the signs in stops.csv.`
+    );
+  }
+};
+
+/** Where both readings fit the time zone, a swap of the whole file shows against earlier stops. */
+export const checkAgainstStored = (routes, storedRoutes) => {
+  const known = storedRoutes.flatMap(({ stops }) => stops);
+  if (known.length === 0) return;
+  const middle = middleOf(known);
+  const isNear = (place) => metresBetween(middle, place) <= ROUTE_REACH_METRES;
+  // A polyline has already told which way round its stops are.
+  const stops = routes
+    .filter((route) => !route.polyline)
+    .flatMap((route) => route.plausibleStops ?? []);
+  for (const stop of stops.filter((one) => !isNear(one) && isNear(swapped(one)))) {
+    stop.error(
+      'lat',
+      `latitude and longitude look swapped: the stops imported before lie around ${middle.lat}, ${middle.lng}. If those were the swapped ones, add --allow-swap.`
     );
   }
 };

@@ -56,7 +56,7 @@ export const gatherRoutes = (routeRows, stopRows, timezone) => {
       route.error('route', `"${route.route}" has more than ${ROUTE_MAX_STOPS} stops.`);
     }
     checkTimetable(route);
-    checkPlaces(route, timezone);
+    route.plausibleStops = checkPlaces(route, timezone);
   }
   return routes;
 };
