@@ -7,8 +7,10 @@ import { prepared } from '../db/prepared.js';
 import { required } from '../refusals.js';
 import { selectRides } from '../rides/rideRows.js';
 
-const linkedChildIds = (db, parentId) =>
-  db.selectFrom('guardianships').select('childId').where('guardianships.parentId', '=', parentId);
+export const ownGuardianships = (db, parentId) =>
+  db.selectFrom('guardianships').where('guardianships.parentId', '=', parentId);
+
+const linkedChildIds = (db, parentId) => ownGuardianships(db, parentId).select('childId');
 
 /** A condition for a table with `parentId` and `childId`: the row is about no child, or theirs. */
 export const concernsOwnChild = (table) => (eb) =>
@@ -42,6 +44,10 @@ export const visibleRides = (db, parentId) =>
 
 export const visibleAlerts = (db, parentId) =>
   db.selectFrom('alerts').where('alerts.parentId', '=', parentId).where(concernsOwnChild('alerts'));
+
+/** Those of `visibleAlerts` that are about no child, such as tests. */
+export const childlessAlerts = (db, parentId) =>
+  db.selectFrom('alerts').where('childId', 'is', null).where('parentId', '=', parentId);
 
 const loadVisibleRide = prepared((db, parentId, rideId) =>
   visibleRides(db, parentId).where('rides.id', '=', rideId)

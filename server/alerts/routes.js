@@ -1,6 +1,7 @@
 import { alertSchema } from './alertView.js';
-import { countUnread, listAlerts, markAlertsRead, sendTestAlert } from './inbox.js';
+import { countUnread, listAlerts, sendTestAlert } from './inbox.js';
 import { changePreferences, listPreferences } from './preferences.js';
+import { markAlertsRead } from './readMarks.js';
 import { PREFERENCE_TYPES } from '../../rules/eventTypes.js';
 import { boolean, count, id, list, object, oneOf, orNull, pageQuery } from '../http/schemas.js';
 

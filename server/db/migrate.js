@@ -3,9 +3,10 @@ import { sql } from 'kysely';
 import { createPeople } from './migrations/001-people.js';
 import { createRides } from './migrations/002-rides.js';
 import { createDelivery } from './migrations/003-delivery.js';
+import { addReadMarks } from './migrations/004-readMarks.js';
 
 /** Append only: a database's version is the number of these that it has had. */
-const MIGRATIONS = [createPeople, createRides, createDelivery];
+const MIGRATIONS = [createPeople, createRides, createDelivery, addReadMarks];
 
 /**
  * All in one transaction, which Kysely's own migrator does not give SQLite: a crash leaves no half

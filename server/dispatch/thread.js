@@ -1,6 +1,6 @@
 import { distinct } from '../collections.js';
 import { lockParents } from '../db/rows.js';
-import { resendRows } from '../feed/append.js';
+import { MAX_RESENT_ROWS, appendFrames, refreshFrame } from '../feed/append.js';
 import { pageOf } from '../feed/numberedRows.js';
 import { boolean, count, instant, object, oneOf, orNull, string } from '../http/schemas.js';
 import { toIso } from '../instants.js';
@@ -75,9 +75,6 @@ export const markThreadRead = async (tx, parentId, sender, through = Number.MAX_
     .where('parentId', '=', parentId)
     .where('id', 'in', distinct(unread, 'id'))
     .execute();
-  await resendRows(
-    tx,
-    parentId,
-    unread.map((message) => messageFrame({ ...message, readAt }))
-  );
+  const frames = unread.map((message) => messageFrame({ ...message, readAt }));
+  await appendFrames(tx, frames.length > MAX_RESENT_ROWS ? [refreshFrame(parentId)] : frames);
 };

@@ -2,10 +2,11 @@ import { v7 as newId } from 'uuid';
 
 import { foldRide } from '../../rules/rideStatus.js';
 import { guardiansByChild } from '../access/guardianship.js';
+import { toAlerts, withMarks } from '../alerts/readMarks.js';
 import { asReader, newAlert, saveAlerts } from '../alerts/saveAlerts.js';
 import { distinct, groupBy, pick } from '../collections.js';
 import { prepared } from '../db/prepared.js';
-import { parseFacts, upsertRows } from '../db/rows.js';
+import { upsertRows } from '../db/rows.js';
 import { addInboxItems } from '../dispatch/addInboxItems.js';
 import { toIso } from '../instants.js';
 import { loadEvents } from '../rides/readRides.js';
@@ -31,7 +32,7 @@ export const rideFacts = ({ childName, vehicleNumber, direction, date }) => ({
 });
 
 const loadAlerts = prepared((db, rideIds) =>
-  db.selectFrom('alerts').selectAll().where('rideId', 'in', [rideIds])
+  withMarks(db.selectFrom('alerts').where('rideId', 'in', [rideIds]))
 );
 
 const refold = (ride) => {
@@ -70,7 +71,7 @@ export class RideJournal {
     const rides = await loadRides(db, rideIds);
     const byRide = (rows) => groupBy(rows, ({ rideId }) => rideId);
     const events = byRide(await loadEvents(db, rideIds));
-    const alerts = byRide(parseFacts(await loadAlerts(db, rideIds)));
+    const alerts = byRide(toAlerts(await loadAlerts(db, rideIds)));
     const guardians = await guardiansByChild(db, distinct(rides, 'childId'));
     for (const ride of rides) {
       ride.events = events.get(ride.id) ?? [];

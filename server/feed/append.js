@@ -40,7 +40,7 @@ export const appendFrames = async (tx, frames) => {
   tx.signal('framesAdded', distinct(parents, 'id'));
 };
 
-const refreshFrame = (parentId) => ({ parentId, kind: 'refresh', data: {} });
+export const refreshFrame = (parentId) => ({ parentId, kind: 'refresh', data: {} });
 
 /** Tells these parents' apps to reload. One who has never opened the app has nothing to reload. */
 export const askToRefresh = async (tx, parentIds) => {
@@ -56,11 +56,8 @@ export const askToRefresh = async (tx, parentIds) => {
   );
 };
 
-const MAX_RESENT_ROWS = 50;
-
-/** Sends a parent's changed rows again, or one `refresh` in place of very many. */
-export const resendRows = (tx, parentId, frames) =>
-  appendFrames(tx, frames.length > MAX_RESENT_ROWS ? [refreshFrame(parentId)] : frames);
+/** Past this many changed rows, a parent is sent one `refresh` in their place. */
+export const MAX_RESENT_ROWS = 50;
 
 /** Blanks what a parent's feed holds about a child, keeping its numbers. */
 export const blankFramesAbout = (tx, { parentId, childId }) =>

@@ -5,7 +5,7 @@ import { dateIn } from '../../rules/time.js';
 import { guardiansByChild } from '../access/guardianship.js';
 import { asReader, newAlert, saveAlerts } from '../alerts/saveAlerts.js';
 import { distinct, groupBy, indexBy } from '../collections.js';
-import { lockRows } from '../db/rows.js';
+import { lockTrips } from '../db/rows.js';
 import { RideJournal, rideFacts } from '../events/RideJournal.js';
 import { askToRefresh } from '../feed/append.js';
 
@@ -64,7 +64,7 @@ export class RosterNews {
 
   async tell({ changeId, changeDone, rideChanges = {}, leavingChildren } = {}) {
     const { db } = this.#tx;
-    await lockRows(db, 'trips', distinct(this.#rideChanges, 'tripId')).select('id').execute();
+    await lockTrips(db, distinct(this.#rideChanges, 'tripId'));
     const guardians = await guardiansByChild(db, [...this.#childIds]);
     this.refreshParents(distinct([...guardians.values()].flat(), 'id'));
     await askToRefresh(this.#tx, [...this.#parentIds]);
