@@ -8,27 +8,33 @@ import { timeNextTurn } from '../turns.js';
 const TEXT_FRAME = { fin: true, opcode: 1 };
 const OPENING = '{"kind":"position","data":{"rideId":"';
 
-// How long positions may be written before requests get a turn.
+// How long positions may be written before requests get a turn. On PostgreSQL a scan needs twenty.
 const SLICE_MS = { least: 0.25, most: 20 };
 
 /**
  * Ride ids are all of one length, so a fix's frames differ only in that id: the header and the rest
- * are built once a bus, and each phone costs one write.
+ * are built once a bus, and each phone costs one write. It pauses after each.
  */
-const sendFix = (subscriptions, { lat, lng, heading, speedKph, recordedAt }) => {
+function* writeFix(subscriptions, { lat, lng, heading, speedKph, recordedAt }) {
   const fields = JSON.stringify({ lat, lng, heading, speedKph, recordedAt: toIso(recordedAt) });
   const tail = `",${fields.slice(1)}}`;
   let head;
   for (const { connection, rideId } of subscriptions) {
     head ??= Sender.frame(OPENING + rideId + tail, TEXT_FRAME)[0].toString('latin1') + OPENING;
-    connection.sendDroppable(head + rideId + tail);
+    yield connection.sendDroppable(head + rideId + tail);
   }
+}
+
+/** Makes the writes that are left, until a deadline. Says whether it made them all. */
+const finish = (writes, endsAt = Infinity) => {
+  while (!writes.next().done) if (performance.now() > endsAt) return false;
+  return true;
 };
 
 /** Which sockets follow which bus. */
 export class Subscriptions {
   #byTrip = new Map();
-  /** The fix that each trip's followers are waiting for, oldest first. */
+  /** The writes of the fix that each trip's followers are waiting for, oldest first. */
   #unsent = new Map();
   #isSending = false;
 
@@ -39,7 +45,7 @@ export class Subscriptions {
     connection.subscriptions = connection.subscriptions.concat(subscription);
     if (!this.#byTrip.has(tripId)) this.#byTrip.set(tripId, new Set());
     this.#byTrip.get(tripId).add(subscription);
-    if (latestFix && !this.#unsent.has(tripId)) sendFix([subscription], latestFix);
+    if (latestFix && !this.#unsent.has(tripId)) finish(writeFix([subscription], latestFix));
   }
 
   remove(connection, rideId) {
@@ -48,7 +54,9 @@ export class Subscriptions {
     connection.subscriptions = connection.subscriptions.filter((held) => held !== subscription);
     const followers = this.#byTrip.get(subscription.tripId);
     followers.delete(subscription);
-    if (followers.size === 0) this.#byTrip.delete(subscription.tripId);
+    if (followers.size > 0) return;
+    this.#byTrip.delete(subscription.tripId);
+    this.#unsent.delete(subscription.tripId);
   }
 
   /**
@@ -56,16 +64,14 @@ export class Subscriptions {
    * alert never waits for them all. Nothing piles up: a bus's next fix forces out its last.
    */
   broadcast(tripId, fix) {
-    if (this.#unsent.has(tripId)) this.#send(tripId);
     if (!this.#byTrip.has(tripId)) return;
-    this.#unsent.set(tripId, fix);
+    if (this.#unsent.has(tripId)) this.#send(tripId);
+    this.#unsent.set(tripId, writeFix(this.#byTrip.get(tripId), fix));
     if (!this.#isSending) this.#sendInSlices();
   }
 
-  #send(tripId) {
-    const fix = this.#unsent.get(tripId);
-    this.#unsent.delete(tripId);
-    sendFix(this.#byTrip.get(tripId) ?? [], fix);
+  #send(tripId, endsAt) {
+    return finish(this.#unsent.get(tripId), endsAt) && this.#unsent.delete(tripId);
   }
 
   async #sendInSlices() {
@@ -74,10 +80,7 @@ export class Subscriptions {
     while (this.#unsent.size > 0) {
       // On a busy node a slice grows with the other work, so that the buses keep moving.
       const endsAt = performance.now() + Math.min(SLICE_MS.least + othersMs / 4, SLICE_MS.most);
-      for (const tripId of this.#unsent.keys()) {
-        this.#send(tripId);
-        if (performance.now() > endsAt) break;
-      }
+      for (const tripId of this.#unsent.keys()) if (!this.#send(tripId, endsAt)) break;
       othersMs = await timeNextTurn();
     }
     this.#isSending = false;

@@ -7,10 +7,16 @@ import { waitFor } from '../support/waitFor.js';
 
 const fixAt = (recordedAt) => ({ lat: 42, lng: -93.6, heading: null, speedKph: null, recordedAt });
 
+const outlastTheSlice = () => Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0, 1);
+
+const timesOf = (followers) => followers.map(({ times }) => times);
+
 const follow = (subscriptions, tripId, latestFix) => {
   const times = [];
-  const sendDroppable = (frame) =>
+  const sendDroppable = (frame) => {
     times.push(Date.parse(JSON.parse(frame.slice(frame.indexOf('{"kind"'))).data.recordedAt));
+    outlastTheSlice();
+  };
   const connection = { subscriptions: [], sendDroppable };
   const rideId = randomUUID();
   subscriptions.add(connection, { rideId, tripId }, latestFix);
@@ -46,4 +52,21 @@ test('a follower who is removed gets no fix that was still waiting', async () =>
   waiting.leave();
   await waitFor(() => staying.times.length > 0);
   assert.deepEqual(waiting.times, []);
+});
+
+test('a full bus is written over several turns, and each follower gets its fix once', async () => {
+  const subscriptions = new Subscriptions();
+  const riders = ['a', 'b', 'c'].map(() => follow(subscriptions, 'bus'));
+  subscriptions.broadcast('bus', fixAt(1));
+  assert.deepEqual(timesOf(riders), [[1], [], []]);
+  riders[1].leave();
+  riders.push(follow(subscriptions, 'bus', fixAt(1)));
+  await waitFor(() => riders[3].times.length > 0);
+  assert.deepEqual(timesOf(riders), [[1], [], [1], [1]]);
+});
+
+test('a phone gets a waiting fix even if all earlier followers have left', () => {
+  const { subscriptions, waiting } = withBacklog();
+  waiting.leave();
+  assert.deepEqual(follow(subscriptions, 'second', fixAt(1)).times, [1]);
 });
