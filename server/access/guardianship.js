@@ -66,6 +66,7 @@ export const listFollowers = prepared((db, rideIds) =>
       'rides.id as rideId',
       'rides.tripId',
       'rides.childId',
+      'rides.stopId',
       'rides.state',
       'guardianships.parentId',
     ])

@@ -1,28 +1,15 @@
-import { validate as isUuid } from 'uuid';
-
 import { isOver } from '../../rules/rideStatus.js';
-import { listFollowers } from '../access/guardianship.js';
-import { distinct } from '../collections.js';
-import { gathered } from '../db/gathered.js';
+import { findFollowedRide } from '../tracking/followedRide.js';
 
 const MAX_WAITING_REQUESTS = 200;
 const POLICY_VIOLATION = 1008;
 const TRY_AGAIN_LATER = 1013;
 
-const findFollowedRide = gathered(async ({ db, tracks }, requests) => {
-  const followers = await listFollowers(db, distinct(requests, 'rideId').filter(isUuid));
-  const active = followers.filter(({ state }) => state === 'active');
-  const latest = await tracks.latest(db, distinct(active, 'tripId'));
-  for (const ride of active) ride.fix = latest.get(ride.tripId)?.fix;
-  return requests.map(({ parentId, rideId }) =>
-    followers.find((ride) => ride.rideId === rideId && ride.parentId === parentId)
-  );
-});
-
 const subscribe = async (context, connection, rideId) => {
   const ride = await findFollowedRide(context, { parentId: connection.parentId, rideId });
   if (!ride) return connection.send('error', { error: 'not_found', rideId });
-  if (!isOver(ride) && connection.isOpen) context.hub.subscriptions.add(connection, ride, ride.fix);
+  if (isOver(ride) || !connection.isOpen) return;
+  context.hub.subscriptions.add(connection, ride, ride.track?.fix);
 };
 
 const unsubscribe = ({ hub }, connection, rideId) => hub.subscriptions.remove(connection, rideId);

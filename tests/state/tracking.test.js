@@ -68,7 +68,7 @@ test('the ETA is a time, then a refusal past the stop, then a failure that remem
   await waitFor(() => eta().refusal === 'stop_passed');
 
   phone.radio.connected = false;
-  inject(1, 1);
+  inject(2 * MINUTE, 1);
   passTime(2 * MINUTE);
   await waitFor(() => eta().failed);
   assert.equal(eta().passed, true);

@@ -1,15 +1,12 @@
 // Follows the bus of each active ride: its positions, and an ETA for the newest.
-import { HOUR, MINUTE, SECOND } from '../../../rules/durations.js';
+import { HOUR } from '../../../rules/durations.js';
+import { ETA_PAUSE_MS, isEtaOutdated } from '../../../rules/etaAge.js';
 import { pickEntries } from '../applier/changes.js';
 import { activeRidesAtom } from '../atoms/rides.js';
 import { etasAtom, positionsAtom } from '../atoms/tracking.js';
 import { serverNow } from '../clock.js';
 import { get } from '../network/api.js';
 import { patch, store } from '../store.js';
-
-const ETA_EVERY_MS = 5 * SECOND;
-// Past the stop the answer changes only if the ride's stop does.
-const PASSED_ETA_EVERY_MS = 2 * MINUTE;
 
 /** By ride: whether an ETA is being fetched or was just now, and whether a fix came since. */
 const followed = new Map();
@@ -30,16 +27,17 @@ const fetchEta = async (rideId) => {
 const updateEta = async (rideId) => {
   const ride = followed.get(rideId);
   ride.outdated = ride.busy;
-  if (ride.busy) return;
+  const askedFrom = store.get(positionsAtom)[rideId];
+  if (ride.busy || !isEtaOutdated(store.get(etasAtom)[rideId], askedFrom)) return;
   ride.busy = true;
   const eta = await fetchEta(rideId);
   if (followed.get(rideId) !== ride) return;
-  patch(etasAtom, { [rideId]: eta });
+  patch(etasAtom, { [rideId]: { ...eta, askedFrom } });
   const release = () => {
     ride.busy = false;
     if (ride.outdated) updateEta(rideId);
   };
-  ride.timer = setTimeout(release, eta.passed ? PASSED_ETA_EVERY_MS : ETA_EVERY_MS);
+  ride.timer = setTimeout(release, ETA_PAUSE_MS);
 };
 
 export const receivePosition = ({ rideId, lat, lng, heading, speedKph, ...fix }) => {
