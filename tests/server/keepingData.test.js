@@ -70,6 +70,30 @@ test('a database from a newer version is refused', async (t) => {
   await assert.rejects(openDatabase(server.databaseUrl), /newer version of schoolbus/);
 });
 
+test('a database of format 3 opens with every row, and its unread alerts', async (t) => {
+  const { server, world, ana } = await setUp(t);
+  await world.event('boarded', { childId: 'maya' });
+  await delay(world);
+  await ana.post(`/alerts/${(await ana.alerts())[0].id}/read`);
+  const seen = async () => [
+    await ana.rides(),
+    await ana.alerts(),
+    (await ana.get('/me/unread')).body,
+  ];
+  const before = await seen();
+
+  await server.restart(async () => {
+    const db = await openDatabase(server.databaseUrl);
+    await db.schema.dropTable('alertReadMarks').execute();
+    await db.schema.dropIndex('alerts_unread').execute();
+    await db.schema.createIndex('alerts_childId').on('alerts').column('childId').execute();
+    await db.updateTable('installation').set({ version: 3 }).execute();
+    await db.destroy();
+  });
+  assert.deepEqual(await seen(), before);
+  assert.equal(before[2].alerts, 2);
+});
+
 test('feed rows, inbox items, codes, positions and dead sessions are pruned; history stays', async (t) => {
   const { server, world, ana, pass } = await setUp(t, { settings: { messagingEnabled: true } });
   await world.event('route_started');

@@ -64,6 +64,9 @@ export const startTestServer = async ({
     get db() {
       return node.db;
     },
+    get context() {
+      return node.context;
+    },
     /** Runs all timed work now, and waits for the texts that it starts. */
     tick: async () => {
       await node.runTimedWork();
