@@ -1,25 +1,20 @@
-import { spawn } from 'node:child_process';
-
 import { BOTH_ENABLED, officeOf, openThread } from './support/dispatch.js';
 import { expect, test as base } from './support/fixtures.js';
-import { inProject } from '../../scripts/project.js';
+import { startCommand } from '../cli/command.js';
 
 const test = base.extend({
   /** The real `schoolbus dispatch`, in a process of its own. */
   terminal: async ({ server, world }, provide) => {
-    const child = spawn(process.execPath, [inProject('server/cli/schoolbus.js'), 'dispatch'], {
-      env: { ...process.env, SCHOOLBUS_URL: server.url, SCHOOLBUS_KEY: world.apiKey },
+    const { type, output, stop } = startCommand(['dispatch'], {
+      env: { SCHOOLBUS_URL: server.url, SCHOOLBUS_KEY: world.apiKey },
     });
-    let output = '';
-    for (const stream of [child.stdout, child.stderr]) {
-      stream.setEncoding('utf8').on('data', (text) => (output += text));
-    }
     await provide({
-      type: (line) => child.stdin.write(`${line}\n`),
-      shows: (words) => expect.poll(() => output, { timeout: 60_000 }).toContain(words),
-      received: () => [...output.matchAll(/^ {2}\| (.*)$/gm)].map(([, body]) => body),
+      type,
+      shows: (words) =>
+        expect.poll(() => output.stdout + output.stderr, { timeout: 60_000 }).toContain(words),
+      received: () => [...output.stdout.matchAll(/^ {2}\| (.*)$/gm)].map(([, body]) => body),
     });
-    child.kill();
+    await stop('SIGKILL');
   },
 });
 

@@ -25,6 +25,7 @@ export const startCommand = (args, { env, cwd } = {}) => {
 
   return {
     finished,
+    output,
     type: (line) => child.stdin.write(`${line}\n`),
 
     endInput: () => {
