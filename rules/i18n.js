@@ -24,11 +24,10 @@ const translators = Object.fromEntries(LANGUAGES.map((code) => [code, i18n.getFi
 export const translator = (language) => translators[language];
 
 /**
- * As `translator`, for keys that have no plural or context. It takes a fifth of the time, which
- * counts where thousands of alerts are worded at once.
+ * As `translator`, for keys that have no plural, context or format. It takes a fraction of the time,
+ * which counts where thousands of alerts are worded at once.
  */
 export const plainTranslator = memoize((language) => {
   const templateOf = memoize((key) => i18n.getResource(language, 'translation', key) ?? key);
-  return (key, values) =>
-    i18n.services.interpolator.interpolate(templateOf(key), values, language, {});
+  return (key, values) => templateOf(key).replace(/{{(\w+)}}/g, (_, name) => values[name] ?? '');
 });

@@ -31,11 +31,10 @@ export const withMarks = (alerts) =>
     );
 
 /** Makes alerts of the rows that `withMarks` selects. */
-export const toAlerts = (rows) =>
-  parseFacts(rows).map(({ markedAt, ...alert }) => ({
-    ...alert,
-    readAt: alert.readAt ?? markedAt,
-  }));
+export const toAlerts = (rows) => {
+  for (const row of rows) row.readAt ??= row.markedAt;
+  return parseFacts(rows);
+};
 
 const lastMarked = (eb) =>
   marksFor(eb, 'guardianships').select((marks) =>

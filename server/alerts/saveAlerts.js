@@ -66,7 +66,7 @@ export const saveAlerts = async (tx, alerts, earlierFrames = []) => {
   const rows = inOrder
     // No number: the parent was deleted meanwhile.
     .filter(({ number }) => number !== null)
-    .map(({ reader, facts, ...alert }) => ({ ...alert, facts: JSON.stringify(facts) }));
+    .map(({ reader, markedAt, facts, ...alert }) => ({ ...alert, facts: JSON.stringify(facts) }));
   await upsertRows(tx.db, 'alerts', rows, { update: ['voided'] });
   const withdrawn = inOrder.filter(({ voided }) => voided);
   await dropTexts(tx, 'alertId', distinct(withdrawn, 'id'));

@@ -13,25 +13,24 @@ const SYNC_PAGE = 500;
 const SHORT_GAP = 20;
 
 // Both databases read a JSON object as rows of `key` and `value`.
+const cursorSeq = sql`cast(cast(cursors.value as text) as bigint)`;
 const loadPastCursors = prepared((db, cursors, limit) =>
   db
     .selectFrom(sql`json_each(${cursors})`.as('cursors'))
     .innerJoin('feed', (join) =>
-      join
-        .onRef('feed.parentId', '=', 'cursors.key')
-        .on('feed.seq', '>', sql`cast(cast(cursors.value as text) as bigint)`)
+      join.onRef('feed.parentId', '=', 'cursors.key').on('feed.seq', '>', cursorSeq)
     )
     .innerJoin('parents', 'parents.id', 'cursors.key')
     .innerJoin('providers', 'providers.id', 'parents.providerId')
     .select(['feed.parentId', 'seq', 'kind', 'data', 'feed.createdAt', 'messagingEnabled'])
     .select((eb) => concernsOwnChild('feed')(eb).as('visible'))
-    .orderBy('feed.parentId')
-    .orderBy('seq')
+    // Not by parent: for an order that an index has, PostgreSQL walks through every parent.
+    .orderBy(sql`feed.seq - ${cursorSeq}`)
     .limit(limit)
 );
 
 /**
- * The frames past each `[parentId, seq]` cursor, in order, each as `json` to send. What the parent
+ * The frames past each `[parentId, seq]` cursor, each parent's in order, as `json` to send. What the parent
  * may no longer see comes as `refresh`. Rides are stored without their route, which is large.
  */
 export const readFrames = async ({ db, now }, cursors, limit) => {

@@ -40,9 +40,10 @@ test('a fix that is waiting its turn is not lost to, or overtaken by, the next',
 });
 
 test('a phone that subscribes while a fix is waiting gets it once', async () => {
-  const { subscriptions, waiting } = withBacklog();
-  const late = follow(subscriptions, 'second', fixAt(1));
-  await waitFor(() => waiting.times.length > 0);
+  const { subscriptions } = withBacklog();
+  const [late, last] = [1, 2].map(() => follow(subscriptions, 'second', fixAt(1)));
+  assert.deepEqual(late.times, []);
+  await waitFor(() => last.times.length > 0);
   assert.deepEqual(late.times, [1]);
 });
 
