@@ -1,6 +1,6 @@
 // Node accepts one new connection in each turn of its event loop. While turns are long, phones and
 // providers that are connecting wait for seconds, so heavy work is spread over many short ones.
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setImmediate as nextTurn, setTimeout as pause } from 'node:timers/promises';
 
 const IDLE_TURN_MS = 0.05;
 const LONGEST_WAIT_MS = 25;
@@ -13,12 +13,30 @@ export const timeNextTurn = async () => {
   return performance.now() - startedAt;
 };
 
-/** For between the parts of a long job: waits until the work that piled up is done, or a moment. */
+let urgentJobs = 0;
+
+/** For what a parent is waiting on. On PostgreSQL it needs a turn for each of its statements. */
+export const urgently = async (work) => {
+  urgentJobs += 1;
+  try {
+    return await work();
+  } finally {
+    urgentJobs -= 1;
+  }
+};
+
+/**
+ * For between the parts of a long job: waits until urgent work, and any that piled up, is done. It
+ * waits only a moment, so the job always goes on.
+ */
 export const giveWay = async () => {
   const deadline = performance.now() + LONGEST_WAIT_MS;
   // The first turn may not have looked for new work yet.
   await nextTurn();
-  while ((await timeNextTurn()) > IDLE_TURN_MS && performance.now() < deadline);
+  while (performance.now() < deadline) {
+    if (urgentJobs > 0) await pause(1);
+    else if ((await timeNextTurn()) <= IDLE_TURN_MS && urgentJobs === 0) return;
+  }
 };
 
 const line = [];

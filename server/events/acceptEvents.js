@@ -4,7 +4,7 @@ import { resolveEvents } from './resolveEvents.js';
 import { MINUTE } from '../../rules/durations.js';
 import { groupBy } from '../collections.js';
 import { transact } from '../db/transact.js';
-import { giveWay } from '../turns.js';
+import { giveWay, urgently } from '../turns.js';
 
 export const MAX_CLOCK_LEAD_MS = 2 * MINUTE;
 const NEEDED_FIELD = {
@@ -79,11 +79,19 @@ export const acceptEvents = async (context, provider, events, findFault = () => 
   );
   const undecided = () => entries.filter(({ result }) => !result);
 
-  await resolveEvents(context.db, provider, undecided());
-  for (const [index, part] of intoParts(inStoringOrder(undecided())).entries()) {
-    if (index > 0) await giveWay();
+  const store = async (part) => {
     const results = await transact(context, (tx) => applyEvents(tx, provider, part));
     part.forEach((entry, place) => (entry.result = results[place]));
+  };
+  const laterParts = await urgently(async () => {
+    await resolveEvents(context.db, provider, undecided());
+    const [first, ...later] = intoParts(inStoringOrder(undecided()));
+    if (first) await store(first);
+    return later;
+  });
+  for (const part of laterParts) {
+    await giveWay();
+    await store(part);
   }
   return entries.map(({ result }, index) => {
     const id = events[index]?.id;

@@ -7,6 +7,7 @@ import { SECOND } from '../../rules/durations.js';
 import { HEARTBEAT_MS } from '../../rules/limits.js';
 import { isOver } from '../../rules/rideStatus.js';
 import { chunk, distinct, groupBy } from '../collections.js';
+import { giveWay } from '../turns.js';
 
 // More than one transaction of events can wake, so that no queue builds up on a snow day.
 const PARENTS_PER_READ = 250;
@@ -87,7 +88,7 @@ export class Hub {
         if (connection.isBehind) connection.webSocket.terminate();
         else if (this.#heartbeats.delete(connection)) this.#beat(connection);
       }
-      await nextTurn();
+      await giveWay();
     }
   }
 
