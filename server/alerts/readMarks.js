@@ -44,13 +44,12 @@ const lastMarked = (eb) =>
 /** The `childId` and `number` of each alert that the parent may see and has not read. */
 export const listUnread = prepared((db, parentId) =>
   ownGuardianships(db, parentId)
-    .innerJoin('alerts', (join) =>
-      join
-        .onRef('alerts.childId', '=', 'guardianships.childId')
-        .onRef('alerts.parentId', '=', 'guardianships.parentId')
-        .on('alerts.readAt', 'is', null)
-        .on('alerts.number', '>', lastMarked)
-    )
+    // SQLite keeps the order of a cross join. Left to choose, it reads every alert's row.
+    .crossJoin('alerts')
+    .whereRef('alerts.childId', '=', 'guardianships.childId')
+    .whereRef('alerts.parentId', '=', 'guardianships.parentId')
+    .where('alerts.readAt', 'is', null)
+    .where('alerts.number', '>', lastMarked)
     .select(['alerts.childId', 'number'])
     .unionAll(
       childlessAlerts(db, parentId).select(['childId', 'number']).where('readAt', 'is', null)
