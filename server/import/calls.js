@@ -43,10 +43,14 @@ const weighStep = ({ changes, routes }) =>
   [...routes.map(weighItem), ...changes.map(weighChange)].reduce((total, rows) => total + rows, 0);
 
 /** Where children move among very many routes, these do not fit in one call with their trips. */
-const splitOffRoutes = ({ changes, routes }) =>
-  weighStep({ changes: [], routes }) > ROUTE_ROWS_A_STEP
-    ? [...routes.map((route) => ({ changes: [], routes: [route] })), { changes, routes: [] }]
-    : { changes, routes };
+const hasTooManyRoutes = ({ routes }) => weighStep({ changes: [], routes }) > ROUTE_ROWS_A_STEP;
+
+// Under a change of their own, so that a moved stop's alert does not silence that of the trips.
+const routeCallsAhead = (steps, changeId) =>
+  listCalls(
+    'routes',
+    steps.flatMap(({ routes }) => routes)
+  ).map((call) => () => ({ ...call(), changeId: `${changeId} routes` }));
 
 const countRideChanges = (changes, { ridesOfChild }) =>
   Object.fromEntries(
@@ -68,20 +72,24 @@ const tripCall = (steps, tally, leavingChildren) => () => {
     trips: changes.flatMap(({ trip }) => trip ?? []),
     removeTrips: changes.filter(({ trip }) => !trip).map(({ id }) => id),
     rideChanges: countRideChanges(changes, tally),
+    skipStarted: true,
   };
 };
 
 /** A plan as small roster calls, each a function that makes its body. */
-export const callsFor = ({ lists, steps, tally, leaving }) => {
+export const callsFor = ({ lists, steps, tally, leaving, staying, changeId }) => {
   const unsentRoutes = indexBy(itemsOf(lists.routes), 'id');
-  const ordered = inSendingOrder(steps).flatMap((changes) =>
-    splitOffRoutes({ changes, routes: takeRoutes(changes, unsentRoutes) })
-  );
+  const whole = inSendingOrder(steps).map((changes) => ({
+    changes,
+    routes: takeRoutes(changes, unsentRoutes),
+  }));
+  const ordered = whole.map((step) => (hasTooManyRoutes(step) ? { ...step, routes: [] } : step));
+  // Those who stay for now go with a later import, which has no rides left to tell of.
+  const dropped = distinct([...leaving, ...staying], 'id');
   return [
     ...['parents', 'children', 'staff'].flatMap((list) => listCalls(list, itemsOf(lists[list]))),
-    ...pack(ordered, ROWS_A_CALL, weighStep).map((batch) =>
-      tripCall(batch, tally, distinct(leaving, 'id'))
-    ),
+    ...routeCallsAhead(whole.filter(hasTooManyRoutes), changeId),
+    ...pack(ordered, ROWS_A_CALL, weighStep).map((batch) => tripCall(batch, tally, dropped)),
     ...listCalls('routes', [...unsentRoutes.values()]),
     // Last, so that their guardians have been told.
     ...listCalls(

@@ -25,7 +25,7 @@ export const rosterApi = (client) => ({
   readRunningTrips: async () =>
     (await patiently(() => client.get(ROSTER, { query: { only: 'running' } }))).trips,
   findPhonesInUse: (phones) => check(client, 'phones', phones, 'phonesInUse'),
-  countRidesToCome: (childIds) => check(client, 'childIds', childIds, 'ridesToCome'),
+  describeChildren: (childIds) => check(client, 'childIds', childIds, 'children'),
   save: (body) => patiently(() => client.post(ROSTER, body)),
   endSessions: (parentId) =>
     patiently(() => client.delete(`/provider/parents/${encodeURIComponent(parentId)}/sessions`)),

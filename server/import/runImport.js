@@ -49,11 +49,13 @@ export const runImport = async (dir, options, { client, out }) => {
 
   const heavyLoss = options.allowRemovals ? null : describeHeavyLoss(plan);
   const changes = describePlan(plan, options.dryRun ? Infinity : DETAIL_LINES);
-  const notes = [...tools.findings.notes, ...describeOmissions(plan, term, today)];
+  const asNote = (note) => `Note: ${note}`;
+  const notesOn = (one) => describeOmissions(one, term, today).map(asNote);
   print([
     `${name}, ${term.from} to ${term.to}: ${count(term.schoolDays.size, 'school day')}.`,
     ...changes,
-    ...notes.map((note) => `Note: ${note}`),
+    ...tools.findings.notes.map(asNote),
+    ...notesOn(plan),
   ]);
 
   const conclude = (lastPlan, ifWhole, ifWaiting = ifWhole) => {
@@ -73,6 +75,7 @@ export const runImport = async (dir, options, { client, out }) => {
   } else {
     if (heavyLoss) throw new CommandError(`${warning} Nothing was changed.`);
     const saved = await saveAroundBuses(plan, planAgain, tools);
+    if (saved !== plan) print(notesOn(saved));
     conclude(saved, 'Imported.', 'Imported, except for what is held back.');
   }
 };

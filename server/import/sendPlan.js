@@ -14,7 +14,7 @@ export const sendPlan = async (plan, { api, progress }) => {
     for (const parentId of plan.handedOver) await api.endSessions(parentId);
     for (const call of calls) {
       const changeDone = call === calls.at(-1);
-      await api.save({ ...call(), refuseStarted: true, changeId: plan.changeId, changeDone });
+      await api.save({ refuseStarted: true, changeId: plan.changeId, changeDone, ...call() });
       advance();
     }
   } catch (error) {

@@ -27,7 +27,7 @@ export const saveRoster = async (context, provider, roster) => {
   const saveAll = async (tx, news) => {
     // Before any parent is locked, as a scan takes them in that order.
     const locked = await lockNamedTrips(tx.db, provider, roster);
-    if (roster.refuseStarted) refuseStartedTrips(locked);
+    if (roster.refuseStarted) refuseStartedTrips(locked, roster);
     const edited = {};
     if (roster.parents) await saveParents(tx, provider, roster, news);
     if (roster.children) edited.children = await saveChildren(tx, provider, roster, news);
@@ -36,7 +36,7 @@ export const saveRoster = async (context, provider, roster) => {
     if (roster.trips || roster.removeTrips) {
       await saveTrips(tx, provider, { ...roster, locked }, news);
     }
-    // Last, so that it sees any trip that started while the rest was saved.
+    // Last, to leave a trip the least time in which to start unseen.
     if (roster.refuseStarted) await refuseEditsUnderWay(tx, provider, edited);
   };
   await changeRoster(context, provider, saveAll, roster);

@@ -1,4 +1,6 @@
+import { isOver } from '../../rules/rideStatus.js';
 import { dateIn } from '../../rules/time.js';
+import { distinct, groupBy } from '../collections.js';
 import { selectOwn } from '../db/rows.js';
 
 /** Those of these phones that the roster would refuse as another provider's. It says no more. */
@@ -14,21 +16,43 @@ const findPhonesInUse = async (db, provider, phones) => {
   return phones.filter((phone) => inUse.has(phone));
 };
 
-const countRidesToCome = ({ db, now }, provider, childIds) =>
-  db
-    .selectFrom(
-      selectOwn(db, 'children', provider.id, childIds).select(['id', 'externalId']).as('own')
+const isAboard = (statusEvent) =>
+  ['boarded', 'drop_off_missing'].includes(JSON.parse(statusEvent)?.type);
+
+const describeChildren = async ({ db, now }, provider, childIds) => {
+  const children = await selectOwn(db, 'children', provider.id, childIds)
+    .select(['id', 'externalId', 'lastChangeId'])
+    .select((eb) =>
+      eb
+        .selectFrom('rides')
+        .innerJoin('trips', 'trips.id', 'rides.tripId')
+        .select('trips.externalId')
+        .whereRef('rides.childId', '=', 'children.id')
+        .orderBy('rides.date', 'desc')
+        .limit(1)
+        .as('lastTripId')
     )
-    .innerJoin('rides', 'rides.childId', 'own.id')
-    .innerJoin('trips', 'trips.id', 'rides.tripId')
-    .select((eb) => ['own.externalId as childId', eb.fn.countAll().as('rides')])
-    .where('rides.date', '>=', dateIn(now(), provider.timezone))
-    .where('trips.state', 'in', ['scheduled', 'active'])
-    .groupBy('own.externalId')
     .execute();
+  const rides = await db
+    .selectFrom('rides')
+    .innerJoin('trips', 'trips.id', 'rides.tripId')
+    .select(['childId', 'trips.state', 'statusEvent'])
+    .where('childId', 'in', distinct(children, 'id'))
+    .where('rides.date', '>=', dateIn(now(), provider.timezone))
+    .execute();
+  // A child who was never scanned off may yet be the subject of an alarm, or of its end.
+  const open = rides.filter((ride) => !isOver(ride) || isAboard(ride.statusEvent));
+  const openRidesOf = groupBy(open, ({ childId }) => childId);
+  return children.map(({ id, externalId, lastTripId, lastChangeId }) => ({
+    id: externalId,
+    openRides: openRidesOf.get(id)?.length ?? 0,
+    lastTripId,
+    inUnfinishedChange: lastChangeId !== null,
+  }));
+};
 
 /** What a client cannot tell from a term of its own roster before it writes. Changes nothing. */
 export const checkRoster = async (context, provider, { phones = [], childIds = [] }) => ({
   phonesInUse: await findPhonesInUse(context.db, provider, phones),
-  ridesToCome: await countRidesToCome(context, provider, childIds),
+  children: await describeChildren(context, provider, childIds),
 });

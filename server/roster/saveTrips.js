@@ -2,7 +2,7 @@ import { idsOf, pairWithStored, saveChanged } from './ownRows.js';
 import { resolveTrips } from './resolveTrips.js';
 import { tripStarted } from './runningTrips.js';
 import { saveRides } from './saveRides.js';
-import { distinct } from '../collections.js';
+import { distinct, indexBy } from '../collections.js';
 import { selectOwn } from '../db/rows.js';
 import { invalid } from '../refusals.js';
 import { erasePositions } from '../tracking/endTracking.js';
@@ -32,8 +32,12 @@ export const lockNamedTrips = async (db, provider, { trips = [], removeTrips = [
 
 const isOpen = ({ state, hasStarted }) => state === 'scheduled' && !hasStarted;
 
-export const refuseStartedTrips = (locked) => {
-  const closed = locked.find((trip) => !isOpen(trip));
+/** With `skipStarted`, one that is stored under another date is skipped: a reread would not show it. */
+export const refuseStartedTrips = (locked, { trips = [], skipStarted }) => {
+  const posted = indexBy(trips, 'id');
+  const isSkipped = ({ externalId, date }) =>
+    skipStarted && posted.has(externalId) && posted.get(externalId).date !== date;
+  const closed = locked.find((trip) => !isOpen(trip) && !isSkipped(trip));
   if (closed) throw tripStarted(closed, 'it stays as it is');
 };
 

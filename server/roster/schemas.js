@@ -106,5 +106,8 @@ export const rosterCheckSchema = onlyThese({
 
 export const rosterCheckReplySchema = object({
   phonesInUse: list(phone, CHECK_MAX_ITEMS),
-  ridesToCome: list(object({ childId: id, rides: count }), CHECK_MAX_ITEMS),
+  children: list(
+    object({ id, openRides: count, lastTripId: orNull(id), inUnfinishedChange: boolean }),
+    CHECK_MAX_ITEMS
+  ),
 });

@@ -89,16 +89,33 @@ test('an imported trip that the API moved to another day is put back', async (t)
   assert.deepEqual(await company.roster(), before);
 });
 
+test('an imported trip that was moved to another day, and ran, does not stop an import', async (t) => {
+  const company = await startCompany(t);
+  await company.load();
+  const [trip] = (await company.roster()).trips;
+  await company.client.post('/provider/roster', { trips: [{ ...trip, date: day(5) }] });
+  await company.report('route_completed', trip.routeId, { date: day(5) });
+  const before = await company.roster();
+  assert.match(await company.load(), /Imported\.\n$/);
+  assert.deepEqual(await company.roster(), before);
+});
+
 test('long routes that all pass children on are sent in calls that the server takes', () => {
   const routes = Array.from({ length: 110 }, (_, id) => ({ id, polyline: '?'.repeat(100_000) }));
   const step = routes.map(({ id }) => ({ id, routeId: id, trip: { rides: [] }, riderIds: [] }));
   const lists = { parents: [], children: [], staff: [], routes: routes.map((item) => ({ item })) };
-  const bodies = callsFor({ lists, steps: [step], tally: new Tally(), leaving: [] }).map((call) =>
-    call()
-  );
+  const bodies = callsFor({
+    lists,
+    steps: [step],
+    tally: new Tally(),
+    leaving: [],
+    staying: [],
+    changeId: 'term',
+  }).map((call) => call());
   assert.ok(bodies.every((body) => JSON.stringify(body).length < 2 ** 20));
   assert.deepEqual(
     [bodies.flatMap((body) => body.routes), bodies.at(-1).trips.length],
     [routes, 110]
   );
+  assert.deepEqual([bodies[0].changeId, bodies.at(-1).changeId], ['term routes', undefined]);
 });

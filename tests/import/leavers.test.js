@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { day, imported, PHONES } from './support/company.js';
-import { addingChildren, replacing } from './support/folder.js';
+import { day, imported, PHONES, TERM } from './support/company.js';
+import { addingChildren, replacing, rosterFolder } from './support/folder.js';
+import { runImport } from '../../server/import/runImport.js';
 
 const WITHOUT_MAYA = [{ riders: replacing(/^00417.*\n/gm, '') }, '--allow-removals'];
 const NEXT_TERM = ['--from', day(14), '--to', day(18)];
@@ -46,6 +47,45 @@ test('a child struck from the sheet while on the bus is followed until it is in'
     ['active']
   );
   await company.report('route_completed', 'Harbor AM');
+  await company.load(...WITHOUT_MAYA);
+  assert.deepEqual(await ana.childNames(), []);
+  assert.deepEqual(
+    (await ana.alerts()).map(({ facts }) => facts.removed),
+    [true]
+  );
+});
+
+test('a struck child who was not scanned off keeps their guardians until they are', async (t) => {
+  const { company, ana } = await imported(t);
+  await company.report('boarded', 'Harbor AM', { childId: '00417' });
+  await company.report('route_completed', 'Harbor AM');
+  assert.match(await company.load(...WITHOUT_MAYA), STILL_SEEN);
+  await company.report('dropped_off', 'Harbor AM', { childId: '00417' });
+  assert.equal((await ana.alerts()).at(-1).type, 'dropped_off');
+  await company.load(...WITHOUT_MAYA);
+  assert.deepEqual(await ana.childNames(), []);
+});
+
+test('a sibling who was added through the API keeps the imported guardians', async (t) => {
+  const { company, ana } = await imported(t);
+  const maya = (await company.roster()).children.find(({ firstName }) => firstName === 'Maya');
+  await company.client.post('/provider/roster', {
+    children: [{ ...maya, id: 'api-1', firstName: 'Leo' }],
+  });
+  assert.match(await company.load(), /Nothing to change/);
+  assert.deepEqual(await ana.childNames(), ['Maya', 'Leo']);
+});
+
+test("an import cut off after removing a child's rides takes them away when run again", async (t) => {
+  const { company, ana } = await imported(t);
+  const post = (path, body) =>
+    body.children ? Promise.reject(new Error('Cut off.')) : company.client.post(path, body);
+  const tools = { client: { ...company.client, post }, out: { write: () => {} } };
+  await assert.rejects(
+    runImport(rosterFolder(WITHOUT_MAYA[0]), { ...TERM, allowRemovals: true }, tools),
+    /Cut off/
+  );
+  assert.deepEqual([await ana.childNames(), await ana.rides()], [['Maya'], []]);
   await company.load(...WITHOUT_MAYA);
   assert.deepEqual(await ana.childNames(), []);
 });

@@ -10,7 +10,7 @@ test("a check says which phones are another provider's, and no more", async (t) 
   const { server, world } = await setUp(t);
   const { nora, ana } = (await createWorld(server)).phones;
   const { body } = await check(world, { phones: [nora, world.phones.ana, '+12025559999', ana] });
-  assert.deepEqual(body, { phonesInUse: [nora, ana], ridesToCome: [] });
+  assert.deepEqual(body, { phonesInUse: [nora, ana], children: [] });
 });
 
 test('a check of over 500 phones is refused', async (t) => {
@@ -19,11 +19,15 @@ test('a check of over 500 phones is refused', async (t) => {
   assert.deepEqual(statusAndError(reply), [400, 'invalid']);
 });
 
-test("a check counts the rides to come of the provider's own children", async (t) => {
+test("a check counts the open rides of the provider's own children", async (t) => {
   const { server, world } = await setUp(t, { riders: ['maya', 'leo'] });
   await createWorld(server);
   await world.addTrip({ id: 'later', direction: 'dropoff', minutesAway: 300, riders: ['maya'] });
   await world.event('route_completed');
   const { body } = await check(world, { childIds: ['maya', 'leo', 'jose', 'nobody'] });
-  assert.deepEqual(body.ridesToCome, [{ childId: 'maya', rides: 1 }]);
+  assert.deepEqual(body.children.map(({ id, openRides }) => `${id} ${openRides}`).sort(), [
+    'jose 0',
+    'leo 0',
+    'maya 1',
+  ]);
 });

@@ -29,5 +29,4 @@ export const newGuardianId = () => `${PREFIX}${randomUUID()}`;
 
 export const tripId = (routeId, date) => fit(`${PREFIX}${date}:${routeId}`);
 
-/** For a trip or a guardian. */
 export const wasImported = ({ id }) => id.startsWith(PREFIX);

@@ -7,17 +7,24 @@ import { distinct, indexBy } from '../../collections.js';
  */
 export const planLeavers = async ({ sheet, stored, tally, running }, api) => {
   const absent = stored.children.filter(
-    ({ id, parentIds }) =>
-      !sheet.children.has(id) &&
-      parentIds.length > 0 &&
-      (tally.importedRiders.has(id) || parentIds.some((parentId) => wasImported({ id: parentId })))
+    ({ id, parentIds }) => !sheet.children.has(id) && parentIds.length > 0
   );
-  const toCome = indexBy(await api.countRidesToCome(distinct(absent, 'id')), 'childId');
+  const described = indexBy(await api.describeChildren(distinct(absent, 'id')), 'id');
+  // Guardians do not tell: a sibling who is added through the API shares the imported ones.
+  const cameByImport = ({ id }) => {
+    const { lastTripId, inUnfinishedChange } = described.get(id) ?? {};
+    // An import that was cut off may have removed every ride.
+    return (
+      tally.importedRiders.has(id) ||
+      (lastTripId ? wasImported({ id: lastTripId }) : inUnfinishedChange)
+    );
+  };
   const onBus = new Set(running.flatMap(({ rides }) => distinct(rides, 'childId')));
   const stillRides = ({ id }) =>
-    onBus.has(id) || (toCome.get(id)?.rides ?? 0) > (tally.ridesOfChild.get(id)?.removed ?? 0);
+    onBus.has(id) || described.get(id)?.openRides > (tally.ridesOfChild.get(id)?.removed ?? 0);
+  const dropped = absent.filter(cameByImport);
   return {
-    leaving: absent.filter((child) => !stillRides(child)),
-    staying: absent.filter(stillRides),
+    leaving: dropped.filter((child) => !stillRides(child)),
+    staying: dropped.filter(stillRides),
   };
 };
