@@ -52,7 +52,7 @@ const admitLine = async () => {
   isAdmitting = false;
 };
 
-/** Lets a crowd of requests through about one a turn. */
+/** Lets those who wait through about one a turn. */
 export const waitInLine = () =>
   new Promise((resolve) => {
     line.push(resolve);

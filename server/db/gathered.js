@@ -7,7 +7,7 @@ const MOST_KEYS = 50;
 /**
  * For a lookup that a crowd of phones makes at once. Calls are gathered for as long as each turn of
  * the event loop brings more, and then share one query, which starts after the last of them. A lone
- * call does not wait.
+ * call waits only for three turns.
  *
  * @param {(context: object, keys: unknown[]) => Promise<unknown[]>} loadAll gives a result a key
  * @returns {(context: object, key: unknown) => Promise<unknown>}
