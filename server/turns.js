@@ -4,6 +4,8 @@ import { setImmediate as nextTurn, setTimeout as pause } from 'node:timers/promi
 
 const IDLE_TURN_MS = 0.05;
 const LONGEST_WAIT_MS = 25;
+// Enough for a few new connections to be accepted and read, however long the turns.
+const LEAST_TURNS = 4;
 const MS_PER_EXTRA_PLACE = 2;
 
 /** Waits for the next turn, and says how long other work took meanwhile. */
@@ -33,7 +35,7 @@ export const giveWay = async () => {
   const deadline = performance.now() + LONGEST_WAIT_MS;
   // The first turn may not have looked for new work yet.
   await nextTurn();
-  while (performance.now() < deadline) {
+  for (let turns = 0; turns < LEAST_TURNS || performance.now() < deadline; turns += 1) {
     if (urgentJobs > 0) await pause(1);
     else if ((await timeNextTurn()) <= IDLE_TURN_MS && urgentJobs === 0) return;
   }

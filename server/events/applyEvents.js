@@ -56,6 +56,10 @@ const findRefusal = ({ trip, ride, withdrawn }, trips, rides) => {
   return withdrawn && !isScan(withdrawn) ? rejected('invalid', 'voids must name a scan.') : null;
 };
 
+// No alarm can follow, so a snow day leaves the watcher no work.
+const isCalledOffUnscanned = ({ events }) =>
+  events.some(({ type, voided }) => type === 'cancelled' && !voided) && !events.some(isScan);
+
 /** Stores resolved entries with all that follows from them. Gives each one's result, in order. */
 export const applyEvents = async (tx, provider, entries) => {
   const trips = await lockAndFindRides(tx.db, provider, entries);
@@ -77,6 +81,7 @@ export const applyEvents = async (tx, provider, entries) => {
     const news = fresh.filter(({ rideIds }) => rideIds.includes(ride.id));
     if (news.length === 0) continue;
     recordOnRide(journal, ride, news, corrections);
+    if (isCalledOffUnscanned(ride)) continue;
     ride.checkAt = news.some(isScan) ? checkAt : Math.min(ride.checkAt ?? checkAt, checkAt);
   }
   await journal.save();
