@@ -1,6 +1,6 @@
 import { isCorrection } from './eventLog.js';
 import { isScan } from '../../rules/eventTypes.js';
-import { groupBy } from '../collections.js';
+import { groupsOf } from '../collections.js';
 
 // Short transactions keep one snow day from holding up everyone else's alerts.
 const RIDES_PER_TRANSACTION = 80;
@@ -14,7 +14,7 @@ const inStoringOrder = (entries) => {
   const isOnWrongBus = ({ ride, trip }) => Boolean(ride) && ride.tripId !== trip.id;
   const corrections = entries.filter(isCorrection);
   const others = entries.filter((entry) => !isCorrection(entry)).sort((a, b) => a.at - b.at);
-  const trips = [...groupBy(others, ({ ride, trip }) => ride?.tripId ?? trip.id).values()];
+  const trips = groupsOf(others, ({ ride, trip }) => ride?.tripId ?? trip.id);
   return [
     ...corrections,
     ...trips.sort((a, b) => b.some(isOnWrongBus) - a.some(isOnWrongBus)).flat(),

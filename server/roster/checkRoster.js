@@ -1,4 +1,4 @@
-import { isOver } from '../../rules/rideStatus.js';
+import { childStatusOf, isOver } from '../../rules/rideStatus.js';
 import { dateIn } from '../../rules/time.js';
 import { distinct, groupBy } from '../collections.js';
 import { selectOwn } from '../db/rows.js';
@@ -17,7 +17,7 @@ const findPhonesInUse = async (db, provider, phones) => {
 };
 
 const isAboard = (statusEvent) =>
-  ['boarded', 'drop_off_missing'].includes(JSON.parse(statusEvent)?.type);
+  ['on_board', 'drop_off_missing'].includes(childStatusOf(JSON.parse(statusEvent)));
 
 const describeChildren = async ({ db, now }, provider, childIds) => {
   const children = await selectOwn(db, 'children', provider.id, childIds)

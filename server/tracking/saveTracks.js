@@ -101,7 +101,8 @@ export const createTrackSaver = (context) => {
     const looks = trips.filter(({ id }) => tracks.get(id)).map(lookAt);
     const fallen = looks.filter(({ falls }) => falls.size > 0);
     const affected = await findAffectedRides(db, fallen);
-    const toSave = isTime ? looks : fallen.filter(() => affected.length > 0);
+    const urgent = affected.length > 0 ? fallen : [];
+    const toSave = isTime ? looks : urgent;
     if (toSave.length > 0) {
       await transact(context, (tx) => save(tx, distinct(toSave, 'tripId'), affected));
     }
