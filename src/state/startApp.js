@@ -2,7 +2,7 @@ import { readNotificationPermission, receiveTap } from './actions/notifications.
 import { accountAtom } from './atoms/account.js';
 import { offlineAtom } from './atoms/connection.js';
 import { inForegroundAtom } from './atoms/device.js';
-import { accessAtom, languageAtom } from './atoms/session.js';
+import { accessAtom, deviceTimezoneAtom, languageAtom } from './atoms/session.js';
 import { saveCache } from './cache/cache.js';
 import { closeSession } from './session/lifecycle.js';
 import { restoration } from './session/restore.js';
@@ -13,6 +13,7 @@ import { catchUp } from './sync/feed.js';
 import { tolerate } from './tasks.js';
 import { i18n } from '../../rules/i18n.js';
 import { isInForeground, onForegroundChange } from '../platform/appState';
+import { deviceTimezone } from '../platform/locale';
 import { onNetworkChange } from '../platform/network';
 import { pushChannel } from '../platform/pushChannel';
 import { serverUrl } from '../platform/serverAddress';
@@ -23,6 +24,7 @@ const applyLanguage = () => {
 };
 
 const wake = () => {
+  store.set(deviceTimezoneAtom, deviceTimezone());
   restoration.run();
   revocations.run();
   readNotificationPermission();

@@ -199,3 +199,21 @@ test('a phone whose clock agrees with the provider’s sees no zone', async ({ n
   await expect(cardOf(phone)).toContainText('Pickup at 7:42 AM');
   await expect(cardOf(phone)).not.toContainText('New York');
 });
+
+test('a phone that travels with the app open names the zone', async ({ newPhone, world }) => {
+  const phone = await newPhone({ timezoneId: undefined });
+  const session = await phone.context.newCDPSession(phone.page);
+  const travel = (timezoneId) => session.send('Emulation.setTimezoneOverride', { timezoneId });
+  const show = (value) => {
+    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  };
+  await travel(world.timezone);
+  await phone.signIn(world.phones.ana);
+  await expect(cardOf(phone)).not.toContainText('New York');
+
+  await phone.page.evaluate(show, 'hidden');
+  await travel('Europe/London');
+  await phone.page.evaluate(show, 'visible');
+  await expect(cardOf(phone)).toContainText('Times are in New York time.');
+});

@@ -3,9 +3,8 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { dateIn, daysBetween, formatClock, formatDay, formatMinutes } from '../../../rules/time.js';
-import { deviceTimezone } from '../../platform/locale';
 import { todayAtom } from '../../state/atoms/rides.js';
-import { readerAtom } from '../../state/atoms/session.js';
+import { deviceTimezoneAtom, readerAtom } from '../../state/atoms/session.js';
 import { serverNow } from '../../state/clock.js';
 
 const NEAR_DAYS = { '-1': 'common.yesterday', 0: 'common.today', 1: 'common.tomorrow' };
@@ -16,11 +15,12 @@ const cityOf = (timezone) => timezone.split('/').at(-1).replaceAll('_', ' ');
 export const useTimeFormat = () => {
   const { t } = useTranslation();
   const reader = useAtomValue(readerAtom);
+  const deviceTimezone = useAtomValue(deviceTimezoneAtom);
   const today = useAtomValue(todayAtom);
 
   return useMemo(() => {
     const { language, timezone } = reader;
-    const phone = { language, timezone: deviceTimezone() };
+    const phone = { language, timezone: deviceTimezone };
     const zoneAt = (instant) =>
       formatClock(instant, reader) === formatClock(instant, phone)
         ? null
@@ -41,5 +41,5 @@ export const useTimeFormat = () => {
     const minutes = (total) => formatMinutes(total, language);
 
     return { clock, day, moment, minutes, reader, zoneLabel: zoneAt(serverNow()) };
-  }, [reader, t, today]);
+  }, [deviceTimezone, reader, t, today]);
 };

@@ -18,7 +18,10 @@ export const chosenLanguageAtom = atom(null);
 
 export const languageAtom = atom((get) => get(chosenLanguageAtom) ?? deviceLanguage());
 
-export const timezoneAtom = atom((get) => get(providerAtom)?.timezone ?? deviceTimezone());
+/** Read again on each return to the foreground: the phone may have travelled. */
+export const deviceTimezoneAtom = atom(deviceTimezone());
+
+export const timezoneAtom = atom((get) => get(providerAtom)?.timezone ?? get(deviceTimezoneAtom));
 
 export const readerAtom = atom((get) => ({
   language: get(languageAtom),
