@@ -3,14 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from './AppText.js';
 import Icon from './Icon.js';
-import { useRideStatus } from './useRideStatus.js';
 import { colors, layout, radius, space } from '../../styles/theme.js';
 
 const keepTimeWhole = (text) => text.replace(/ (?=[AP]M$)/, '\u00a0');
 
-/** The answer to "where is my child?", then whatever is not as planned. */
-const RideStatus = ({ ride, variant = 'status' }) => {
-  const { headline, detail, warnings, tone, zoneNote } = useRideStatus(ride);
+/** From `useRideStatus`: the answer to "where is my child?", then whatever is not as planned. */
+const RideStatus = ({ status, variant = 'status' }) => {
+  const { headline, detail, warnings, tone, zoneNote } = status;
   return (
     <View style={styles.status}>
       <AppText variant={variant} tone={tone === 'danger' ? 'danger' : 'text'}>
@@ -36,7 +35,7 @@ const RideStatus = ({ ride, variant = 'status' }) => {
   );
 };
 
-RideStatus.propTypes = { ride: PropTypes.object.isRequired, variant: AppText.propTypes.variant };
+RideStatus.propTypes = { status: PropTypes.object.isRequired, variant: AppText.propTypes.variant };
 
 const styles = StyleSheet.create({
   status: { gap: space.xxs },

@@ -8,7 +8,7 @@ import RideSteps from './RideSteps.js';
 import { useRideCard } from './useRideCard.js';
 import { pinnedRidesAtom } from '../../../state/atoms/alerts.js';
 import { colors, layout, sizes, space } from '../../../styles/theme.js';
-import EtaLine from '../../Map/EtaLine.js';
+import EtaText from '../../Map/components/EtaText.js';
 import { useEtaText } from '../../Map/useEtaText.js';
 import AlarmActions from '../../shared/AlarmActions.js';
 import AppText from '../../shared/AppText.js';
@@ -23,7 +23,8 @@ import { useOpenRide } from '../../shared/useOpenRide.js';
 const LeadRide = ({ child, ride }) => {
   const { t } = useTranslation();
   const openRide = useOpenRide();
-  const { name, sentence, footnote, tone, step } = useRideCard(child, ride);
+  const { name, sentence, footnote, status } = useRideCard(child, ride);
+  const { tone, step } = status;
   const eta = useEtaText(ride);
   const isPinned = useAtomValue(pinnedRidesAtom).some(({ id }) => id === ride.id);
 
@@ -42,8 +43,8 @@ const LeadRide = ({ child, ride }) => {
           <CardHeader child={child} subtitle={name}>
             <StateTag state={ride.state} />
           </CardHeader>
-          <RideStatus ride={ride} />
-          {isActive && <EtaLine ride={ride} />}
+          <RideStatus status={status} />
+          {isActive && eta && <EtaText eta={eta} variant="heading" />}
           {step !== null && <RideSteps childId={child.id} reached={step} stalled={isAlarm} />}
           {footnote !== '' && (
             <AppText variant="caption" tone="muted">

@@ -12,7 +12,8 @@ import { useOpenRide } from '../../shared/useOpenRide.js';
 const OtherRide = ({ child, ride }) => {
   const { t } = useTranslation();
   const openRide = useOpenRide();
-  const { name, headline, warnings, sentence, tone } = useRideCard(child, ride);
+  const { name, sentence, status } = useRideCard(child, ride);
+  const { headline, warnings, tone } = status;
   return (
     <CardButton sentence={sentence} onPress={() => openRide(ride)} style={styles.row}>
       <View style={layout.fill}>

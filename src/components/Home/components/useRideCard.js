@@ -31,5 +31,5 @@ export const useRideCard = (child, ride) => {
 
   const sentence = `${child.firstName}, ${name}: ${status.sentence}`;
   useAnnouncement(sentence);
-  return { ...status, name, sentence, footnote: [confirmation, latest].filter(Boolean).join(' ') };
+  return { status, name, sentence, footnote: [confirmation, latest].filter(Boolean).join(' ') };
 };

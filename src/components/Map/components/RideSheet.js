@@ -16,12 +16,14 @@ import Button from '../../shared/Button.js';
 import ChildBadge from '../../shared/ChildBadge.js';
 import DispatchActions from '../../shared/DispatchActions.js';
 import RideStatus from '../../shared/RideStatus.js';
+import { useRideStatus } from '../../shared/useRideStatus.js';
 
 /** The sheet under the map. It is as tall as its words, and scrolls once they would hide the map. */
 const RideSheet = ({ ride, position, onLayout }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const child = useAtomValue(childAtom(ride.childId));
+  const status = useRideStatus(ride);
   const insets = useSafeAreaInsets();
   const isAlarm = ALARM_TYPES.includes(ride.childStatus);
   return (
@@ -39,7 +41,7 @@ const RideSheet = ({ ride, position, onLayout }) => {
           <View style={styles.status}>
             {child && <ChildBadge child={child} />}
             <View style={layout.fill}>
-              <RideStatus ride={ride} variant="title" />
+              <RideStatus status={status} variant="title" />
             </View>
           </View>
           {isAlarm ? <AlarmActions rideId={ride.id} /> : <DispatchActions rideId={ride.id} />}

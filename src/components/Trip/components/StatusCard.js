@@ -8,13 +8,14 @@ import { ALARM_TYPES } from '../../../../rules/eventTypes.js';
 import { isOver } from '../../../../rules/rideStatus.js';
 import { childAtom } from '../../../state/atoms/rides.js';
 import CardHeader from '../../Home/components/CardHeader.js';
-import EtaLine from '../../Map/EtaLine.js';
+import EtaText from '../../Map/components/EtaText.js';
 import { useEtaText } from '../../Map/useEtaText.js';
 import AlarmActions from '../../shared/AlarmActions.js';
 import Button from '../../shared/Button.js';
 import EmergencyNotice from '../../shared/EmergencyNotice.js';
 import RideStatus from '../../shared/RideStatus.js';
 import StateTag from '../../shared/StateTag.js';
+import { useRideStatus } from '../../shared/useRideStatus.js';
 import { useTimeFormat } from '../../shared/useTimeFormat.js';
 
 /** Where the child is on this ride, and what the parent can do about it. */
@@ -23,6 +24,7 @@ const StatusCard = ({ ride }) => {
   const navigation = useNavigation();
   const { day } = useTimeFormat();
   const child = useAtomValue(childAtom(ride.childId));
+  const status = useRideStatus(ride);
   const eta = useEtaText(ride);
   const isActive = ride.state === 'active';
   const isAlarm = ALARM_TYPES.includes(ride.childStatus);
@@ -36,9 +38,9 @@ const StatusCard = ({ ride }) => {
           <StateTag state={ride.state} />
         </CardHeader>
       )}
-      <RideStatus ride={ride} />
+      <RideStatus status={status} />
       {isAlarm && <AlarmActions rideId={ride.id} />}
-      {isActive && <EtaLine ride={ride} />}
+      {isActive && eta && <EtaText eta={eta} variant="heading" />}
       {!isAlarm && eta?.unavailable && <EmergencyNotice />}
       {!isOver(ride) && (
         <Button
