@@ -39,6 +39,7 @@ export default {
       'WRITE_EXTERNAL_STORAGE',
     ].map((name) => `android.permission.${name}`),
   },
+  experiments: { reactCompiler: true },
   web: { favicon: './assets/favicon.png' },
   plugins: [
     withoutPushEntitlement,

@@ -18,6 +18,13 @@ const project = (platform) => ({
   roots: ['<rootDir>/tests/app'],
   testMatch: ['**/*.test.js'],
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/app/support/setup.js'],
+  // As the preset's, with React Compiler, so that the tests run the code that ships.
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+    ],
+  },
   // Metro compiles this one from its source too, and its worklets break if it is not.
   moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
   transformIgnorePatterns: [`/node_modules/(?!${PUBLISHED_UNCOMPILED.join('|')})`],

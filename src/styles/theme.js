@@ -1,6 +1,6 @@
 import { DefaultTheme } from '@react-navigation/native';
 import Color from 'color';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { MD3LightTheme } from 'react-native-paper';
 
 const black = (alpha) => Color('#000').alpha(alpha).string();
@@ -79,7 +79,7 @@ export const space = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const radius = { sm: 8, md: 12, lg: 20, pill: 25 };
 export const sizes = { target: 44, bar: 50, badge: 36, icon: 22, column: 560 };
 
-export const type = {
+export const type = StyleSheet.create({
   display: { fontSize: 28, lineHeight: 34, fontWeight: '700' },
   status: { fontSize: 24, lineHeight: 30, fontWeight: '700' },
   title: { fontSize: 20, lineHeight: 26, fontWeight: '700' },
@@ -88,14 +88,14 @@ export const type = {
   label: { fontSize: 15, lineHeight: 20, fontWeight: '600' },
   small: { fontSize: 14, lineHeight: 20 },
   caption: { fontSize: 13, lineHeight: 18 },
-};
+});
 
 export const shadows = {
   raised: { boxShadow: `0 1px 3px ${black(0.24)}` },
   card: { boxShadow: `0 1px 2px ${black(0.08)}, 0 2px 10px ${black(0.05)}` },
 };
 
-export const layout = {
+export const layout = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   column: { width: '100%', maxWidth: sizes.column, alignSelf: 'center' },
@@ -108,7 +108,7 @@ export const layout = {
     borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
-};
+});
 
 export const paperTheme = {
   ...MD3LightTheme,
