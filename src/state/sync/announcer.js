@@ -4,6 +4,7 @@ import { DAY } from '../../../rules/durations.js';
 import { i18n } from '../../../rules/i18n.js';
 import { chooseChannels, comesInBursts } from '../../../rules/notifications.js';
 import { pushChannel } from '../../platform/pushChannel';
+import { afterRedraw } from '../../platform/redraw';
 import { apply } from '../applier/applier.js';
 import { isLinkedIn } from '../applier/changes.js';
 import { isUnread } from '../applier/lists.js';
@@ -89,10 +90,11 @@ const announce = () => {
 export const announceNews = () => {
   const account = store.get(accountAtom);
   if (!account.announced) return;
-  if (timersRun() && unannounced(account, 'alerts').some(comesInBursts)) {
+  const rows = [...unannounced(account, 'alerts'), ...unannounced(account, 'messages')];
+  if (timersRun() && rows.some(comesInBursts)) {
     burstTimer ??= setTimeout(announce, BURST_WAIT_MS);
-  } else {
-    announce();
+  } else if (rows.length > 0) {
+    afterRedraw(announce);
   }
 };
 
