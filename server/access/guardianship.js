@@ -2,7 +2,7 @@
  * The one place that decides what a parent may see: only what concerns a child who is linked to
  * them at this moment. Everything that reads or sends a child's data starts here.
  */
-import { groupBy } from '../collections.js';
+import { groupBy, groupsOf } from '../collections.js';
 import { prepared } from '../db/prepared.js';
 import { required } from '../refusals.js';
 import { selectRides } from '../rides/rideRows.js';
@@ -73,7 +73,7 @@ export const listFollowers = prepared((db, rideIds) =>
     .where('rides.id', 'in', [rideIds])
 );
 
-const loadGuardians = prepared((db, childIds) =>
+const selectGuardians = (db, childIds) =>
   db
     .selectFrom('guardianships')
     .innerJoin('parents', 'parents.id', 'guardianships.parentId')
@@ -81,15 +81,24 @@ const loadGuardians = prepared((db, childIds) =>
       join.onRef('muted.parentId', '=', 'parents.id').on('muted.enabled', '=', 0)
     )
     .select(['childId', 'parents.id', 'language', 'approachMinutes', 'textAlerts', 'muted.type'])
-    .where('childId', 'in', [childIds])
-);
+    .where('childId', 'in', childIds);
 
-/** Those who may be told about each child, with what they chose to hear: child id → guardians. */
-export const guardiansByChild = async (db, childIds) => {
-  const rows = await loadGuardians(db, childIds);
-  const guardians = [...groupBy(rows, ({ childId, id }) => childId + id).values()].map((same) => ({
+const byChild = (rows) => {
+  const guardians = groupsOf(rows, ({ childId, id }) => childId + id).map((same) => ({
     ...same[0],
     mutedTypes: same.map(({ type }) => type),
   }));
   return groupBy(guardians, ({ childId }) => childId);
 };
+
+/** Those who may be told about each child, with what they chose to hear: child id → guardians. */
+export const guardiansByChild = async (db, childIds) =>
+  byChild(await selectGuardians(db, childIds).execute());
+
+const loadRidersGuardians = prepared((db, rideIds) =>
+  selectGuardians(db, db.selectFrom('rides').select('childId').where('id', 'in', [rideIds]))
+);
+
+/** The same for the children on these rides. */
+export const guardiansOfRiders = async (db, rideIds) =>
+  byChild(await loadRidersGuardians(db, rideIds));

@@ -9,6 +9,7 @@ import { randomUUID } from 'node:crypto';
 import pg from 'pg';
 
 import { inListOf } from './listParameter.js';
+import { combine } from './postgresCombine.js';
 
 export const isPostgresUrl = (databaseUrl) => /^postgres(ql)?:\/\//.test(databaseUrl);
 
@@ -24,6 +25,11 @@ class Compiler extends PostgresQueryCompiler {
 }
 
 class Adapter extends PostgresAdapter {
+  /** How many transactions one batch may run side by side. More would hold up others' alerts. */
+  partsAtOnce = 2;
+
+  combine = combine;
+
   /** How `insertRows` passes rows: as one JSON parameter, which the table's own type reads. */
   manyRows = {
     name: 'postgres',
@@ -43,7 +49,7 @@ const COLUMNS_CHANGED = '0A000';
  */
 class Client extends pg.Client {
   query(text, values) {
-    if (!/^(select|insert|update|delete) /.test(text)) return super.query(text, values);
+    if (!/^(with|select|insert|update|delete) /.test(text)) return super.query(text, values);
     if (!statementNames.has(text)) statementNames.set(text, randomUUID());
     return super.query({ name: statementNames.get(text), text, values }).catch((error) => {
       // A newer node has migrated a table, and this name would fail from now on.

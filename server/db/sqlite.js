@@ -43,6 +43,9 @@ class Driver extends SqliteDriver {
 }
 
 class Adapter extends SqliteAdapter {
+  /** Its work is done on this thread, so a batch gains nothing by transactions side by side. */
+  partsAtOnce = 1;
+
   /** How `insertRows` passes rows: the statement for one row is run with each of `runs`. */
   manyRows = {
     name: 'sqlite',

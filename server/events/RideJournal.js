@@ -1,12 +1,13 @@
 import { v7 as newId } from 'uuid';
 
 import { foldRide } from '../../rules/rideStatus.js';
-import { guardiansByChild } from '../access/guardianship.js';
+import { guardiansOfRiders } from '../access/guardianship.js';
 import { toAlerts, withMarks } from '../alerts/readMarks.js';
 import { asReader, newAlert, saveAlerts } from '../alerts/saveAlerts.js';
-import { distinct, groupBy, pick } from '../collections.js';
+import { groupBy, pick, distinct } from '../collections.js';
 import { prepared } from '../db/prepared.js';
 import { upsertRows } from '../db/rows.js';
+import { together } from '../db/together.js';
 import { addInboxItems } from '../dispatch/addInboxItems.js';
 import { toIso } from '../instants.js';
 import { loadEvents } from '../rides/readRides.js';
@@ -67,12 +68,11 @@ export class RideJournal {
   }
 
   static async open(tx, rideIds) {
-    const { db } = tx;
-    const rides = await loadRides(db, rideIds);
+    const [rides, eventRows, alertRows, guardians] = await together(tx.db, (db) =>
+      [loadRides, loadEvents, loadAlerts, guardiansOfRiders].map((load) => load(db, rideIds))
+    );
     const byRide = (rows) => groupBy(rows, ({ rideId }) => rideId);
-    const events = byRide(await loadEvents(db, rideIds));
-    const alerts = byRide(toAlerts(await loadAlerts(db, rideIds)));
-    const guardians = await guardiansByChild(db, distinct(rides, 'childId'));
+    const [events, alerts] = [byRide(eventRows), byRide(toAlerts(alertRows))];
     for (const ride of rides) {
       ride.events = events.get(ride.id) ?? [];
       ride.alerts = alerts.get(ride.id) ?? [];
@@ -156,16 +156,17 @@ export class RideJournal {
   }
 
   async save() {
-    const { db } = this.#tx;
     const events = [...this.#changedEvents].sort((a, b) => a.at - b.at);
     const eventsOf = groupBy(events, ({ rideId }) => rideId);
     const changedRides = this.rides.filter(({ id }) => eventsOf.has(id));
     this.rides.forEach(refold);
 
     const eventRows = events.map((event) => ({ ...event, facts: JSON.stringify(event.facts) }));
-    await upsertRows(db, 'rideEvents', eventRows, { update: ['voided', 'facts'] });
     const rideRows = this.rides.map((ride) => pick(ride, [...FIXED_COLUMNS, ...FOLDED_COLUMNS]));
-    await upsertRows(db, 'rides', rideRows, { update: FOLDED_COLUMNS });
+    await together(this.#tx.db, (db) => [
+      upsertRows(db, 'rideEvents', eventRows, { update: ['voided', 'facts'] }),
+      upsertRows(db, 'rides', rideRows, { update: FOLDED_COLUMNS }),
+    ]);
 
     // Rides go before their alerts, so that the card is already right when the phone sounds.
     const frames = changedRides.flatMap((ride) =>

@@ -2,12 +2,10 @@ import { applyEvents } from './applyEvents.js';
 import { resolveEvents } from './resolveEvents.js';
 import { intoRounds } from './storingOrder.js';
 import { MINUTE } from '../../rules/durations.js';
-import { isPostgresUrl } from '../db/postgres.js';
 import { transact } from '../db/transact.js';
 import { giveWay, urgently } from '../turns.js';
 
 export const MAX_CLOCK_LEAD_MS = 2 * MINUTE;
-const PARTS_AT_ONCE = 2;
 const NEEDED_FIELD = {
   boarded: 'childId',
   dropped_off: 'childId',
@@ -50,11 +48,10 @@ export const acceptEvents = async (context, provider, events, findFault = () => 
     const results = await transact(context, (tx) => applyEvents(tx, provider, part));
     part.forEach((entry, place) => (entry.result = results[place]));
   };
-  // SQLite's work is done on this thread, so nothing is gained by several parts at once.
-  const width = isPostgresUrl(context.config.databaseUrl) ? PARTS_AT_ONCE : 1;
+  const { partsAtOnce } = context.db.getExecutor().adapter;
   const laterRounds = await urgently(async () => {
     await resolveEvents(context.db, provider, undecided());
-    const [first = [], ...later] = intoRounds(undecided(), width);
+    const [first = [], ...later] = intoRounds(undecided(), partsAtOnce);
     await Promise.all(first.map(store));
     return later;
   });

@@ -8,7 +8,9 @@ export const rejected = (reason, message) => ({ status: 'rejected', reason, mess
 const selectOwnTrips = (db, providerId) =>
   db
     .selectFrom('trips')
+    .innerJoin('routes', 'routes.id', 'trips.routeId')
     .select(['trips.id', 'trips.externalId', 'routeId', 'date', 'direction', 'vehicleNumber'])
+    .select(['lastBoardedAt', 'lastDroppedOffAt'])
     .where('trips.providerId', '=', providerId);
 
 const loadNamedTrips = prepared((db, providerId, externalIds) =>
@@ -18,7 +20,6 @@ const loadNamedTrips = prepared((db, providerId, externalIds) =>
 const loadTripsOnRoutes = async (db, provider, posted) => {
   if (posted.length === 0) return [];
   return selectOwnTrips(db, provider.id)
-    .innerJoin('routes', 'routes.id', 'trips.routeId')
     .select('routes.externalId as route')
     .where('routes.externalId', 'in', distinct(posted, 'routeId'))
     .where('date', 'in', distinct(posted, 'date'))

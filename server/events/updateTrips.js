@@ -19,10 +19,8 @@ const stamperOf = (column) =>
       .where((eb) => eb(eb.fn.coalesce(column, eb.lit(0)), '<', olderThan))
       .returning('id')
   );
-const STAMPERS = {
-  boarded: stamperOf('lastBoardedAt'),
-  dropped_off: stamperOf('lastDroppedOffAt'),
-};
+const STAMPS = { boarded: 'lastBoardedAt', dropped_off: 'lastDroppedOffAt' };
+const STAMPERS = { boarded: stamperOf(STAMPS.boarded), dropped_off: stamperOf(STAMPS.dropped_off) };
 
 const saveTrip = prepared((db, id, state, activeSince, heardAt, endedAt) =>
   db.updateTable('trips').set({ state, activeSince, heardAt, endedAt }).where('id', '=', id)
@@ -52,6 +50,7 @@ const stampRoutes = async ({ db }, scans) => {
   for (const same of groupsOf(scans, ({ type, trip }) => type + trip.routeId)) {
     const [{ type, trip }] = same;
     const at = Math.max(...distinct(same, 'at'));
+    if (trip[STAMPS[type]] >= at - HOUR) continue;
     const stamped = await STAMPERS[type](db, trip.routeId, at, at - HOUR);
     if (stamped.length > 0) tripIds.push(...same.map((scan) => scan.trip.id));
   }

@@ -1,16 +1,19 @@
+import { cursorSeq, cursorTable, toParameter } from './cursors.js';
 import { distinct, groupBy } from '../collections.js';
 import { prepared } from '../db/prepared.js';
 import { insertRows, lockRows } from '../db/rows.js';
+import { together } from '../db/together.js';
 
 const lockCounters = prepared((db, ids) =>
   lockRows(db, 'parents', [ids]).select(['id', 'feedSeq'])
 );
 
-const advanceCounters = prepared((db, ids, added) =>
+const setCounters = prepared((db, cursors) =>
   db
     .updateTable('parents')
-    .set((eb) => ({ feedSeq: eb('feedSeq', '+', added) }))
-    .where('id', 'in', [ids])
+    .set({ feedSeq: cursorSeq })
+    .from(cursorTable(cursors))
+    .whereRef('parents.id', '=', 'cursors.key')
 );
 
 /**
@@ -33,10 +36,8 @@ export const appendFrames = async (tx, frames) => {
       return { parentId, seq, kind, childId, createdAt, data: JSON.stringify(content) };
     })
   );
-  await insertRows(tx.db, 'feed', rows);
-  for (const [added, same] of groupBy(parents, ({ id }) => framesOf.get(id).length)) {
-    await advanceCounters(tx.db, distinct(same, 'id'), added);
-  }
+  const latest = toParameter(rows.map(({ parentId, seq }) => [parentId, seq]));
+  await together(tx.db, (db) => [insertRows(db, 'feed', rows), setCounters(db, latest)]);
   tx.signal('framesAdded', distinct(parents, 'id'));
 };
 

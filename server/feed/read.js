@@ -1,5 +1,7 @@
 import { sql } from 'kysely';
 
+import { cursorSeq, cursorTable, toParameter } from './cursors.js';
+import { memoize } from '../../rules/memoize.js';
 import { concernsOwnChild } from '../access/guardianship.js';
 import { groupBy } from '../collections.js';
 import { gathered } from '../db/gathered.js';
@@ -12,11 +14,9 @@ const SYNC_PAGE = 500;
 // A phone that is back after a moment is only this far behind, and shares its read with others.
 const SHORT_GAP = 20;
 
-// Both databases read a JSON object as rows of `key` and `value`.
-const cursorSeq = sql`cast(cast(cursors.value as text) as bigint)`;
 const loadPastCursors = prepared((db, cursors, limit) =>
   db
-    .selectFrom(sql`json_each(${cursors})`.as('cursors'))
+    .selectFrom(cursorTable(cursors))
     .innerJoin('feed', (join) =>
       join.onRef('feed.parentId', '=', 'cursors.key').on('feed.seq', '>', cursorSeq)
     )
@@ -34,7 +34,7 @@ const loadPastCursors = prepared((db, cursors, limit) =>
  * may no longer see comes as `refresh`. Rides are stored without their route, which is large.
  */
 export const readFrames = async ({ db, now }, cursors, limit) => {
-  const rows = await loadPastCursors(db, JSON.stringify(Object.fromEntries(cursors)), limit);
+  const rows = await loadPastCursors(db, toParameter(cursors), limit);
   const frames = rows.map(({ parentId, seq, kind, data, createdAt, visible, messagingEnabled }) => {
     const shown = visible && (messagingEnabled || kind !== 'message');
     if (!shown) return { parentId, seq, kind: 'refresh', data: '{}', createdAt };
@@ -44,9 +44,11 @@ export const readFrames = async ({ db, now }, cursors, limit) => {
     { db, now },
     frames.flatMap(({ ride }) => ride || [])
   );
+  const routeJson = memoize(JSON.stringify);
   for (const frame of frames) {
-    const data = frame.ride ? JSON.stringify(frame.ride) : frame.data;
-    frame.json = `{"kind":"${frame.kind}","seq":${frame.seq},"data":${data}}`;
+    const { kind, seq, data, ride } = frame;
+    const whole = ride ? `${data.slice(0, -1)},"route":${routeJson(ride.route)}}` : data;
+    frame.json = `{"kind":"${kind}","seq":${seq},"data":${whole}}`;
   }
   return frames;
 };
