@@ -4,7 +4,7 @@ import { foldRide } from '../../rules/rideStatus.js';
 import { guardiansOfRiders } from '../access/guardianship.js';
 import { toAlerts, withMarks } from '../alerts/readMarks.js';
 import { asReader, newAlert, saveAlerts } from '../alerts/saveAlerts.js';
-import { groupBy, pick, distinct } from '../collections.js';
+import { distinct, groupBy, pick } from '../collections.js';
 import { prepared } from '../db/prepared.js';
 import { upsertRows } from '../db/rows.js';
 import { together } from '../db/together.js';
