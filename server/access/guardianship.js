@@ -91,9 +91,10 @@ const byChild = (rows) => {
   return groupBy(guardians, ({ childId }) => childId);
 };
 
+const loadGuardians = prepared((db, childIds) => selectGuardians(db, [childIds]));
+
 /** Those who may be told about each child, with what they chose to hear: child id → guardians. */
-export const guardiansByChild = async (db, childIds) =>
-  byChild(await selectGuardians(db, childIds).execute());
+export const guardiansByChild = async (db, childIds) => byChild(await loadGuardians(db, childIds));
 
 const loadRidersGuardians = prepared((db, rideIds) =>
   selectGuardians(db, db.selectFrom('rides').select('childId').where('id', 'in', [rideIds]))
